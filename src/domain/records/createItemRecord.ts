@@ -1,0 +1,61 @@
+import { UNKNOWN_DATE } from '@/domain/dates/itemDate';
+
+import type { ItemRecord } from './types';
+
+/** Returns a record with an empty title and no optional field set. */
+export function createEmptyRecord(itemId: string, timestamp: string): ItemRecord {
+  return {
+    item: {
+      id: itemId,
+      title: '',
+      fullTitle: null,
+      ...UNKNOWN_DATE,
+      century: null,
+      sheetInfo: null,
+      itemType: null,
+      depictedRegion: null,
+      imageHeightMm: null,
+      imageWidthMm: null,
+      sheetHeightMm: null,
+      sheetWidthMm: null,
+      inventoryNumber: null,
+      physicalLocation: null,
+      cartographer: null,
+      engraver: null,
+      publisher: null,
+      printingHouse: null,
+      unsigned: false,
+      attributionConfidence: 'Unknown',
+      printRun: null,
+      editionStatement: null,
+      legendLanguages: [],
+      projection: null,
+      printingTechnique: null,
+      coloring: null,
+      publicationPlace: null,
+      sourceAtlas: null,
+      valuation: null,
+      favorite: false,
+      importRowHash: null,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    },
+    condition: {
+      defects: [],
+      unscoredDefects: [],
+      suggestedGrade: null,
+      finalGrade: null,
+      overrideReason: null,
+      gradedAt: null,
+      paperNotes: null,
+      watermark: null,
+      gradeHistory: [],
+    },
+    notes: { attributionNotes: null, remarks: null },
+    photos: [],
+    conservationEntries: [],
+    comparisons: [],
+    provenanceEntries: [],
+    citationLinks: [],
+  };
+}
