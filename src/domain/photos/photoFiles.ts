@@ -11,7 +11,13 @@ export interface PendingPhotoTarget {
 }
 
 export function getFileNames(photoFiles: PhotoFile[]): string[] {
-  return photoFiles.flatMap((file) => [file.fileName, file.thumbnailName]);
+  return [...new Set(photoFiles.flatMap((file) => [file.fileName, file.thumbnailName]))];
+}
+
+/** Returns the file names of `previous` that `next` does not have. */
+export function getRemovedFileNames(previous: PhotoFile[], next: PhotoFile[]): string[] {
+  const remainingNames = new Set(getFileNames(next));
+  return getFileNames(previous).filter((fileName) => !remainingNames.has(fileName));
 }
 
 /** Returns the file names for a new image. `fileId` is a generated ID, never the user's text. */

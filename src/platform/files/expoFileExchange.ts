@@ -1,0 +1,5 @@
+import type { FileExchange } from './fileExchange';
+
+export function createExpoFileExchange(): FileExchange {
+  return {} as FileExchange;
+}

@@ -1,0 +1,5 @@
+import type { ReportPrinter } from './reportPrinter';
+
+export function createExpoReportPrinter(): ReportPrinter {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { DeviceAdapters } from '@/platform/appDependencies';
+import type { Repositories } from '@/repositories/repositories';
+
+/** The first parameter of every service function. */
+export interface ServiceContext extends DeviceAdapters {
+  repositories: Repositories;
+}
