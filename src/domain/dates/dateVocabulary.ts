@@ -11,6 +11,7 @@ const SYNONYMS_BY_KEYWORD = {
   after: `aft, post, not before, no earlier than, not earlier than, na, apres, nach, dopo, despues`,
   from: 'since, sinds, vanaf, depuis, seit, ab, desde',
   until: 'till, tot, tot en met, bis',
+  present: 'now, today, heden, heute',
   to: 'through, and, or, en, et, ou, a, und, oder, y, e, o, al',
   undated: `n d, nd, n / a, no date, not dated, unknown, date of publication not identified, s d, sd,
     s a, s f, s j, z j, zj, z d, o j, o d, sine anno, sans date, non date, zonder jaar, ongedateerd,
@@ -18,7 +19,7 @@ const SYNONYMS_BY_KEYWORD = {
   century:
     'centuries, cent, cen, eeuw, siecle, siecles, jahrhundert, jahrhunderts, jh, jhd, secolo, sec, siglo',
   early: 'beginning, start, begin, vroeg, debut, anfang, fruhes, inizio, principios',
-  mid: 'middle, midden, medio, milieu, mitte, mediados',
+  mid: 'middle, midden, middel, medio, milieu, mitte, mediados',
   late: `end, last, latter, eind, einde, laat, laatst, laatste, fin, dernier, ende, spates, letztes,
     fine, finales`,
   half: 'helft, moitie, halfte, meta, mitad',

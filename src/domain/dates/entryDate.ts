@@ -3,7 +3,7 @@ import { capitalizeFirst } from '@/domain/text/wording';
 
 import { type CalendarDate, formatMonthAndYear, toDateKey } from './calendar';
 import type { DateResult } from './dateError';
-import { formatItemDate, getExactDate, prependQualifier } from './itemDate';
+import { type DateKind, formatItemDate, getExactDate, prependQualifier } from './itemDate';
 import { findMonth } from './monthNames';
 import { describeParsedDate, parseDate } from './parseDate';
 
@@ -47,9 +47,12 @@ export function parseEntryDate(text: string, today: CalendarDate): DateResult<En
   return { ok: true, value: { reading: describeParsedDate(result.value), sortKey } };
 }
 
-/** False for wording such as "spring 1985" or "since 1990", which says more than its reading. */
-function canReformat(text: string): boolean {
-  const words = foldText(text).match(/[a-z]+/g) ?? [];
+/** False for text that says more than its reading: "spring 1985", or the list "1985, 1990". */
+function canReformat(text: string, dateKind: DateKind): boolean {
+  const foldedText = foldText(text);
+  if (dateKind === 'range' && !foldedText.includes('-')) return false;
+  if (dateKind === 'year' && /-.*[a-z]/.test(foldedText)) return false; // "May-June 1985"
+  const words = foldedText.match(/[a-z]+/g) ?? [];
   return words.every((word) => REFORMATTABLE_WORDS.includes(word) || findMonth(word) !== null);
 }
 
@@ -61,7 +64,7 @@ export function formatEntryDate(text: string, today: CalendarDate): string {
 
   const { date, month } = result.value;
   if (date.yearFrom === null) return trimmedText;
-  if (!canReformat(trimmedText)) return capitalizeUnlessCirca(trimmedText);
+  if (!canReformat(trimmedText, date.dateKind)) return capitalizeUnlessCirca(trimmedText);
   if (date.dateKind === 'year' && month !== null) {
     const monthAndYear = formatMonthAndYear(month, date.yearFrom);
     return capitalizeUnlessCirca(prependQualifier(monthAndYear, date.dateQualifier));

@@ -35,7 +35,7 @@ export interface ParseDateOptions {
   minYear?: number;
 }
 
-export const MAX_DATE_TEXT_LENGTH = 80;
+const MAX_DATE_TEXT_LENGTH = 80;
 
 /** Blank text, or the punctuation that marks an empty spreadsheet cell. */
 const PLACEHOLDER = /^[\s?[\]–—-]*$/;

@@ -1,4 +1,4 @@
-import { isRealDate } from './calendar';
+import { isRealDate, toDateKey } from './calendar';
 import { createDateError, type DateResult } from './dateError';
 import type { DateSpan } from './dateSpan';
 import { type DayMonthOrder, parseNumericDate } from './parseNumericDate';
@@ -10,6 +10,8 @@ interface SpanOptions {
   dayMonthOrder: DayMonthOrder | undefined;
 }
 
+/** Bounds the recursion of `parseDateSpan`, whose cost is exponential in the number of dates. */
+const MAX_DATE_COUNT = 4;
 const LEADING_CONNECTOR = /^(?:- -|-|\/|to) /;
 
 function parseSingleDate(expression: string, options: SpanOptions): DateResult<DateSpan> | null {
@@ -26,6 +28,15 @@ function parseSingleDate(expression: string, options: SpanOptions): DateResult<D
 
 function joinSpans(first: DateSpan, last: DateSpan): DateResult<DateSpan> {
   if (first.yearFrom > last.yearTo) return createDateError('reversedRange');
+  const startKey = toDateKey({
+    year: first.yearFrom,
+    month: first.month ?? 1,
+    day: first.day ?? 1,
+  });
+  const endKey = toDateKey({ year: last.yearTo, month: last.month ?? 12, day: last.day ?? 31 });
+  if (startKey > endKey) {
+    return createDateError('reversedRange', 'The first date can’t be after the last date.');
+  }
   // One date inside the other, as in "18th century (1750)", is not a range.
   if (first.yearFrom > last.yearFrom || first.yearTo > last.yearTo) {
     return createDateError('unreadable');
@@ -43,16 +54,17 @@ function joinSpans(first: DateSpan, last: DateSpan): DateResult<DateSpan> {
 export function parseDateSpan(
   expression: string,
   options: SpanOptions,
+  maxDateCount = MAX_DATE_COUNT,
 ): DateResult<DateSpan> | null {
   const singleDate = parseSingleDate(expression, options);
-  if (singleDate) return singleDate;
+  if (singleDate || maxDateCount === 1) return singleDate;
 
   const tokens = expression.split(' ');
   for (let splitIndex = 1; splitIndex < tokens.length; splitIndex += 1) {
     const first = parseSingleDate(tokens.slice(0, splitIndex).join(' '), options);
     if (!first) continue;
     const remainder = tokens.slice(splitIndex).join(' ').replace(LEADING_CONNECTOR, '');
-    const last = parseDateSpan(remainder, options);
+    const last = parseDateSpan(remainder, options, maxDateCount - 1);
     if (!last) continue;
 
     if (!first.ok) return first;

@@ -39,9 +39,10 @@ function resolveDayAndMonth(
 function resolveYearSuffix(year: number, separator: string, suffix: string): DateResult<DateSpan> {
   const yearTo = Number(String(year).slice(0, -suffix.length) + suffix);
   const month = Number(suffix);
-  const canBeMonth = separator !== 'to' && suffix.length === 2 && isMonth(month);
-  if (!canBeMonth) return { ok: true, value: { yearFrom: year, yearTo } };
-  if (yearTo <= year) return createSpan(year, month);
+  const canBeMonth = separator !== 'to' && isMonth(month);
+  if (canBeMonth && yearTo <= year) return createSpan(year, month);
+  // One digit, as in "1684-5", is the bibliographer's form of a range.
+  if (!canBeMonth || suffix.length === 1) return { ok: true, value: { yearFrom: year, yearTo } };
 
   return createDateError(
     'ambiguousRangeOrMonth',

@@ -50,7 +50,7 @@ const PERIOD_FORMATS: PeriodFormat[] = [
     namesCentury: true,
   },
   {
-    pattern: /^(?:(.+) )?(\d\d)(?:00 s| -| - -)$/, // "1600s", "16--"
+    pattern: /^(?:(.+) )?(\d\d)(?:00 s| - -)$/, // "1600s", "16--"
     parts: HUNDREDS_PARTS,
     getRoundYear: (leadingDigits) => leadingDigits * 100,
     namesCentury: true,

@@ -11,11 +11,25 @@ const MONTH_NAME_FORMATS = [
   /^\d{4} \d\d? [a-z]+$/, // "1570, 20 May"
 ];
 
+/** "20-25 May 1794", "May-June 1794", "25 May to 2 June 1794" */
+const RANGE_WITHIN_YEAR = /^(?:\d\d? |\d\d? [a-z]+ |[a-z]+ )(?:-|\/|to) (?:\d\d? )?[a-z]+ \d{4}$/;
+
+/** Keeps the year, and the month if both ends share it. */
+function parseRangeWithinYear(expression: string, year: number): DateSpan | null {
+  if (!RANGE_WITHIN_YEAR.test(expression)) return null;
+  const months = (expression.match(/[a-z]+/g) ?? []).filter((word) => word !== 'to').map(findMonth);
+  const [firstMonth, lastMonth = firstMonth] = months;
+  if (!firstMonth || !lastMonth || firstMonth > lastMonth) return null;
+  return { yearFrom: year, yearTo: year, month: firstMonth === lastMonth ? firstMonth : undefined };
+}
+
 /** Parses a year alone or a date with a month name. Null if `expression` has no such form. */
 export function parseWrittenDate(expression: string): DateSpan | null {
   const year = Number(/\d{4}/.exec(expression)?.[0]);
   if (YEAR.test(expression)) return { yearFrom: year, yearTo: year };
-  if (!MONTH_NAME_FORMATS.some((format) => format.test(expression))) return null;
+  if (!MONTH_NAME_FORMATS.some((format) => format.test(expression))) {
+    return parseRangeWithinYear(expression, year);
+  }
 
   const month = findMonth(/[a-z]+/.exec(expression)?.[0] ?? '');
   if (month === null) return null;

@@ -3,26 +3,28 @@ import { foldText } from '@/domain/text/foldText';
 
 export const MAX_LENGTH_MM = 20_000;
 
-export type MeasurementUnit = 'mm' | 'cm' | 'm' | 'in';
+export type MeasurementUnit = 'mm' | 'cm' | 'm' | 'in' | 'ft';
 
 const MICROMETERS_PER_UNIT: Record<MeasurementUnit, number> = {
   mm: 1_000,
   cm: 10_000,
   m: 1_000_000,
   in: 25_400,
+  ft: 304_800,
 };
 
 const UNIT_SPELLINGS: [MeasurementUnit, RegExp][] = [
   ['mm', /\b(?:mms?|mill?imet(?:er|re|ro)s?)\b\.?/g],
   ['cm', /\b(?:cms?|centimet(?:er|re|ro)s?)\b\.?/g],
   ['m', /\b(?:m|met(?:er|re)s?)\b\.?/g],
-  ['in', /\b(?:ins?|inch|inches)\b\.?|"|''/g],
+  ['in', /\b(?:ins?|inch|inches|zoll|pouces)\b\.?|"|''/g],
+  ['ft', /\b(?:ft|foot|feet)\b\.?/g],
 ];
 
 /** Regular expression source for "13 1/2", "13-1/2", "1/2", "34.4", "34,4" or ".5". */
 export const QUANTITY_PATTERN = '(?:\\d+[ -])?\\d+/\\d+|\\d+(?:[.,]\\d+)?|\\B[.,]\\d+';
 /** Regular expression source for a unit in the output of `normalizeMeasurementText`. */
-export const UNIT_PATTERN = '(?:mm|cm|m|in)\\b';
+export const UNIT_PATTERN = '(?:mm|cm|m|in|ft)\\b';
 
 export function isMeasurementUnit(text: string | undefined): text is MeasurementUnit {
   return UNIT_SPELLINGS.some(([unit]) => unit === text);

@@ -1,3 +1,5 @@
+import { applyRewrites, type Rewrite } from '@/domain/text/rewrite';
+
 import {
   isMeasurementUnit,
   type MeasurementUnit,
@@ -24,14 +26,13 @@ export interface SizeStatement {
   order: DimensionOrder | null;
 }
 
+/** The first match decides: "sheet folded to" is `other`, and "each sheet" is `sheet`. */
 const SUBJECT_LABELS: [SizeSubject, RegExp][] = [
-  [
-    'other',
-    /\b(?:fold(?:ed|s|ing)? (?:in )?to|folded\W*$|framed?|mat|matted|mount|case|covers?)\b/,
-  ],
+  ['other', /\bfold[a-z.]* (?:to|into|in)\b|\bfolded\W*$/],
+  ['other', /\b(?:framed?|mat|matted|mount|case|slipcase|box|covers?)\b/],
   ['sheet', /\b(?:sheets?|paper|leaf|blad|bladmaat|blatt|blattgrosse|feuille|foglio|hoja)\b/],
-  ['other', /\b(?:each|hemispheres|insets?)\b/],
-  ['image', /\b(?:image|plate|platemark|neatline)\b/],
+  ['other', /\b(?:each|ea|elk|hemispheres|insets?)\b/],
+  ['image', /\b(?:image|map|plate|platemark|neatline|afmetingen)\b/],
 ];
 
 const AXIS_PATTERN = '(?:height|high|h|width|wide|w)\\b';
@@ -41,9 +42,23 @@ const SIDE_PATTERN =
   `(?: (${UNIT_PATTERN}))?(?: \\(?(${AXIS_PATTERN})\\)?)?`;
 const SIZE = new RegExp(`${SIDE_PATTERN} (?:x|by|bij) ${SIDE_PATTERN}`, 'g');
 
-const DIAMETER = new RegExp(`(${QUANTITY_PATTERN}) (${UNIT_PATTERN}) (?:in )?diam[a-z]*`, 'g');
-/** Dutch archives write "Groot 49-58 cm". Without such a label, a hyphen denotes a range. */
-const HYPHENATED_SIZE = /\b((?:afm|afmetingen|groot)[.: ]+[\d.,]+) ?- ?(?=\d)/g;
+const QUANTITY = `(${QUANTITY_PATTERN})`;
+const UNIT = `(${UNIT_PATTERN})`;
+
+/** Each turns another notation into "34 x 49 cm". A diameter is both the height and the width. */
+const NOTATION_REWRITES: Rewrite[] = [
+  // Dutch archives write "Groot 49-58 cm". Without such a label, a hyphen denotes a range.
+  [/\b((?:afm|afmetingen|groot)[.: ]+(?:ca\. )?[\d.,]+) ?- ?(?=\d)/g, '$1 x '],
+  [new RegExp(`${QUANTITY} ${UNIT}(?: ,)? (?:in )?diam[a-z]*`, 'g'), '$1 x $1 $2'],
+  [new RegExp(`\\bdiam[a-z]*[.:]? ${QUANTITY} ${UNIT}`, 'g'), '$1 x $1 $2'],
+  [new RegExp(`(^|[^\\d] )(mm|cm) ${QUANTITY} x ${QUANTITY}`, 'g'), '$1$3 x $4 $2'], // "mm 340 x 490"
+  [new RegExp(`\\( ${UNIT} \\)`, 'g'), '$1'], // "34 x 49 (cm)"
+  [/(\d|\b(?:mm|cm|in))[ ,;]+(?=(?:width|w|height|h)[.:]? \d)/g, '$1 x '], // "H 34, W 49"
+];
+
+const WIDTH_FIRST_NOTE = /\b(?:w ?x ?h|width x height)\b/;
+/** Text between two sizes of one subject: a list, or the same size in another unit. */
+const CONTINUATION = /^\W*(?:(?:and|or|en|et|und)\W*)?$/;
 /** A label that follows its size and ends the clause: "40 x 55 cm (sheet)", "40 x 55 cm framed". */
 const TRAILING_LABEL = /^ ?(?:\([a-z ]+\)|[a-z]+(?: size)?(?=[,;]|\.?$))/;
 
@@ -65,11 +80,27 @@ function getOrder(firstAxis: string | undefined): DimensionOrder | null {
   return firstAxis.startsWith('h') ? 'heightFirst' : 'widthFirst';
 }
 
-/** Finds every size in `text`, in order. A diameter counts as equal height and width. */
+/** True when the match is cut from a longer figure: "30-33 x 46", "53 x 75 5", "4 ft 2 in x 6 ft". */
+function isFragment(precedingText: string, sizeText: string, followingText: string): boolean {
+  if (/\d(?:[ .-]|, | ft )$/.test(precedingText)) return true;
+  return /(?:\d|ft)$/.test(sizeText) && /^ ?\d/.test(followingText);
+}
+
+function getSubject(
+  precedingText: string,
+  trailingLabel: string,
+  previous: SizeStatement | undefined,
+): SizeSubject {
+  const labeledSubject = findSubject(getLeadingLabel(precedingText)) ?? findSubject(trailingLabel);
+  if (labeledSubject) return labeledSubject;
+  if (!previous) return 'image';
+  return CONTINUATION.test(precedingText) ? previous.subject : 'other';
+}
+
+/** Finds every size in `text`, in order. */
 export function findSizeStatements(text: string): SizeStatement[] {
-  const normalizedText = normalizeMeasurementText(text)
-    .replace(HYPHENATED_SIZE, '$1 x ')
-    .replace(DIAMETER, '$1 x $1 $2');
+  const normalizedText = applyRewrites(normalizeMeasurementText(text), NOTATION_REWRITES);
+  const notedOrder = WIDTH_FIRST_NOTE.test(normalizedText) ? 'widthFirst' : null;
 
   const statements: SizeStatement[] = [];
   let labelStart = 0;
@@ -77,17 +108,17 @@ export function findSizeStatements(text: string): SizeStatement[] {
     const [sizeText, leadingAxis, firstQuantity, firstUnit, trailingAxis] = match;
     const [secondQuantity, secondUnit] = match.slice(6);
     const sizeEnd = match.index + sizeText.length;
-    const leadingLabel = getLeadingLabel(normalizedText.slice(labelStart, match.index));
-    const trailingLabel = TRAILING_LABEL.exec(normalizedText.slice(sizeEnd))?.[0] ?? '';
-    // "sheet 40 x 55 cm (15 3/4 x 21 5/8 in)" restates the previous size in another unit.
-    const restatedSubject = /^ ?[(/=[] ?$/.test(leadingLabel) ? statements.at(-1)?.subject : null;
+    const precedingText = normalizedText.slice(labelStart, match.index);
+    const followingText = normalizedText.slice(sizeEnd);
+    const trailingLabel = TRAILING_LABEL.exec(followingText)?.[0] ?? '';
 
     statements.push({
-      subject:
-        findSubject(leadingLabel) ?? findSubject(trailingLabel) ?? restatedSubject ?? 'image',
+      subject: isFragment(precedingText, sizeText, followingText)
+        ? 'other'
+        : getSubject(precedingText, trailingLabel, statements.at(-1)),
       first: createSide(firstQuantity, firstUnit),
       second: createSide(secondQuantity, secondUnit),
-      order: getOrder(leadingAxis ?? trailingAxis),
+      order: getOrder(leadingAxis ?? trailingAxis) ?? notedOrder,
     });
     labelStart = sizeEnd + trailingLabel.length;
   }

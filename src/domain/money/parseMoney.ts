@@ -16,7 +16,8 @@ const MAX_TEXT_LENGTH = 60;
 const ERROR_MESSAGES = {
   unreadable: 'This can’t be read as an amount. Type one number, such as 1250 or 1,250.50.',
   negativeAmount: 'An amount can’t be negative. Remove the minus sign.',
-  unknownCurrency: 'The currency isn’t clear. Type the number alone or with a code, such as EUR.',
+  unknownCurrency:
+    'The text beside the number isn’t a clear currency. Remove it or use a code, such as EUR.',
   tooManyDecimals: 'This has too many decimal places for its currency. Round the amount.',
   amountTooLarge: 'This amount is too large. Check for extra digits.',
 };
