@@ -1,0 +1,114 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { COLORS } from '@/constants/theme';
+
+import { useErrorFocus } from './errorFocus';
+import { Field, type FieldMessageProps } from './Field';
+import { MAX_FONT_SCALE } from './Text';
+
+const KEYBOARD_PROPS = {
+  /** Notes and descriptions. */
+  prose: { autoCapitalize: 'sentences' },
+  /** Titles and transcriptions, whose old spellings autocorrect would replace. */
+  title: { autoCapitalize: 'sentences', autoCorrect: false, spellCheck: false },
+  name: { autoCapitalize: 'words', autoCorrect: false, spellCheck: false },
+  /** Dates, lengths, prices and catalogue numbers: digits first, with letters in reach. */
+  notation: {
+    autoCapitalize: 'none',
+    autoCorrect: false,
+    spellCheck: false,
+    keyboardType: 'numbers-and-punctuation',
+  },
+  integer: { keyboardType: 'number-pad' },
+} satisfies Record<string, TextInputProps>;
+
+const SIZE_CLASSES = {
+  line: 'min-h-12 py-2',
+  /** Starts as one line and grows. */
+  growing: 'min-h-12 py-3',
+  paragraph: 'min-h-24 py-3',
+};
+
+export interface TextFieldProps extends FieldMessageProps {
+  label: string;
+  value: string | null;
+  onChangeText: (text: string) => void;
+  kind?: keyof typeof KEYBOARD_PROPS;
+  size?: keyof typeof SIZE_CLASSES;
+  placeholder?: string;
+  isRequired?: boolean;
+  isLabelHidden?: boolean;
+  /** Marks the field without a message, when one error belongs to a row of fields. */
+  isInvalid?: boolean;
+  autoFocus?: boolean;
+  onFocusChange?: (isFocused: boolean) => void;
+  onSubmit?: () => void;
+}
+
+export function TextField({
+  label,
+  value,
+  onChangeText,
+  kind = 'prose',
+  size = 'line',
+  placeholder,
+  isRequired,
+  isLabelHidden,
+  autoFocus,
+  onFocusChange,
+  onSubmit,
+  error,
+  isInvalid = Boolean(error),
+  reading,
+  hint,
+}: TextFieldProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  const isMultiline = size !== 'line';
+  useErrorFocus(inputRef, isInvalid);
+
+  function handleFocusChange(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
+  return (
+    <Field
+      label={isLabelHidden ? undefined : label}
+      isRequired={isRequired}
+      error={error}
+      reading={reading}
+      hint={hint}
+    >
+      <TextInput
+        ref={inputRef}
+        aria-label={label}
+        accessibilityHint={error ?? hint ?? undefined}
+        value={value ?? ''}
+        onChangeText={onChangeText}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
+        onSubmitEditing={() => onSubmit?.()}
+        placeholder={placeholder}
+        placeholderTextColor={COLORS.muted}
+        cursorColor={COLORS.primary}
+        autoFocus={autoFocus}
+        autoComplete="off"
+        multiline={isMultiline}
+        returnKeyType={isMultiline ? 'default' : 'done'}
+        textAlignVertical={isMultiline ? 'top' : 'center'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...KEYBOARD_PROPS[kind]}
+        className={`rounded-input font-serif text-[17px] text-text ${SIZE_CLASSES[size]} ${getFrameClasses(isInvalid, isFocused)}`}
+      />
+    </Field>
+  );
+}
+
+/** The padding offsets the border width, so that the text stays in position. */
+function getFrameClasses(isInvalid: boolean, isFocused: boolean): string {
+  if (isInvalid) return 'border-2 border-danger bg-input px-[13px]';
+  if (isFocused) return 'border-2 border-primary bg-surface px-[13px]';
+  return 'border border-outline bg-input px-3.5';
+}
