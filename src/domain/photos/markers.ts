@@ -16,3 +16,7 @@ export function getDefectMarkers(photos: Photo[]): DefectMarker[] {
 export function rotateLocation({ side, x, y }: DefectLocation): DefectLocation {
   return { side, x: 1 - y, y: x };
 }
+
+export function countMarkersOn(sheetPhoto: Photo, photos: Photo[]): number {
+  return photos.filter((photo) => photo.location?.side === sheetPhoto.role).length;
+}
