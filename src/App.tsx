@@ -1,0 +1,62 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { DialogHost } from '@/components/ui/DialogHost';
+import { COLORS } from '@/constants/theme';
+import { useLaunchRecovery } from '@/hooks/useLaunchRecovery';
+import { ServiceContextProvider } from '@/hooks/useServiceContext';
+import { useStartup, type StartedApp } from '@/hooks/useStartup';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { AppDependencies } from '@/platform/appDependencies';
+import { ErrorBoundary } from '@/screens/failure/ErrorBoundary';
+import { FailureScreen } from '@/screens/failure/FailureScreen';
+
+SplashScreen.preventAutoHideAsync();
+
+export function App({ dependencies }: { dependencies: AppDependencies }): ReactNode {
+  const { state, retryStartup } = useStartup(dependencies);
+
+  useEffect(() => {
+    if (state.status !== 'loading') SplashScreen.hide();
+  }, [state.status]);
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: COLORS.background }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <StatusBar style="dark" />
+          <ErrorBoundary>
+            {state.status === 'failed' && (
+              <FailureScreen
+                title="Your vault could not be opened"
+                error={state.error}
+                onRetry={retryStartup}
+              />
+            )}
+            {state.status === 'ready' && (
+              <ServiceContextProvider value={state.app.context}>
+                <QueryClientProvider client={state.app.queryClient}>
+                  <AppContent app={state.app} />
+                </QueryClientProvider>
+              </ServiceContextProvider>
+            )}
+          </ErrorBoundary>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function AppContent({ app }: { app: StartedApp }): ReactNode {
+  useLaunchRecovery(app.launch);
+  return (
+    <DialogHost>
+      <RootNavigator />
+    </DialogHost>
+  );
+}

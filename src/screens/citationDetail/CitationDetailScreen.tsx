@@ -1,0 +1,3 @@
+export function CitationDetailScreen(): null {
+  return null;
+}

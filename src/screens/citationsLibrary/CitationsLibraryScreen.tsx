@@ -1,0 +1,3 @@
+export function CitationsLibraryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConditionGraderScreen(): null {
+  return null;
+}

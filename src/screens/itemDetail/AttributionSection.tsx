@@ -1,0 +1,3 @@
+export function AttributionSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ConditionSection(): null {
+  return null;
+}

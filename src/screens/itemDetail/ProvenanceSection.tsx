@@ -1,0 +1,3 @@
+export function ProvenanceSection(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { AttributionStatusCard } from '@/components/attribution/AttributionStatusCard';
+
+export function AttributionStep(): ReactNode {
+  return <AttributionStatusCard />;
+}

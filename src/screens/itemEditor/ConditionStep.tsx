@@ -1,0 +1,3 @@
+export function ConditionStep(): null {
+  return null;
+}

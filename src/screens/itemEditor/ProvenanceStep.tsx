@@ -1,0 +1,3 @@
+export function ProvenanceStep(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProvenanceScreen(): null {
+  return null;
+}

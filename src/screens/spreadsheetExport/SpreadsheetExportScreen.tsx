@@ -1,0 +1,3 @@
+export function SpreadsheetExportScreen(): null {
+  return null;
+}

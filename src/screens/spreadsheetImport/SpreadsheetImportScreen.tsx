@@ -1,0 +1,3 @@
+export function SpreadsheetImportScreen(): null {
+  return null;
+}
