@@ -1,0 +1,5 @@
+import type { ReminderScheduler } from '@/platform/reminders/reminderScheduler';
+
+export function createBrowserReminderScheduler(): ReminderScheduler {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ReportPrinter } from '@/platform/printing/reportPrinter';
+
+export function createBrowserReportPrinter(): ReportPrinter {
+  return {};
+}

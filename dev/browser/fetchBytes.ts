@@ -1,0 +1,5 @@
+/** Reads a bundled asset or a `blob:` URL. */
+export async function fetchBytes(url: string): Promise<Uint8Array> {
+  const response = await fetch(url);
+  return new Uint8Array(await response.arrayBuffer());
+}
