@@ -32,8 +32,10 @@ export class PreviewApp {
     await this.findByRole('heading', 'Platemark').waitFor();
   }
 
+  /** Searches what the user can reach: the topmost modal, else the screen. */
   findByRole(role: Role, name: string | RegExp) {
-    return this.page.getByRole(role, { name, exact: true });
+    const topLayer = this.page.locator('#root, [aria-modal="true"]').last();
+    return topLayer.getByRole(role, { name, exact: true });
   }
 
   findText(text: string | RegExp) {

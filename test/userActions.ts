@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 type Role = Parameters<typeof screen.findByRole>[0];
 
@@ -7,10 +8,15 @@ export async function flushUpdates() {
   await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
 }
 
+/** Returns the queries for what the user can reach: the topmost modal, else the screen. */
+function getTopLayer() {
+  return within(screen.UNSAFE_queryAllByType(Modal).at(-1) ?? screen.root);
+}
+
 export async function pressControl(role: Role, name: string | RegExp) {
-  await screen.findByRole(role, { name });
-  // Queried again, because a render can replace the element while `findByRole` resolves.
-  fireEvent.press(screen.getByRole(role, { name }));
+  await waitFor(() => getTopLayer().getByRole(role, { name }));
+  // Queried again, because a render can replace the element while `waitFor` resolves.
+  fireEvent.press(getTopLayer().getByRole(role, { name }));
   await flushUpdates();
 }
 
@@ -20,7 +26,7 @@ export function pressButton(name: string | RegExp) {
 
 /** Focuses the text field named `label` and replaces its text. */
 export async function fillField(label: string, text: string) {
-  const input = (await screen.findAllByLabelText(label)).find(
+  const input = (await waitFor(() => getTopLayer().getAllByLabelText(label))).find(
     (element) => element.props.onChangeText,
   );
   if (!input) throw new Error(`No text field has label "${label}"`);

@@ -26,7 +26,7 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <View className="flex-1">
-      <View aria-hidden={!isTopmost || request !== null} collapsable={false} className="flex-1">
+      <View aria-hidden={request !== null} collapsable={false} className="flex-1">
         {children}
       </View>
       {isTopmost && <Toast />}
