@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
@@ -13,9 +14,13 @@ import { showErrorToast } from '@/stores/toastStore';
 
 const CONFIDENCE_OPTIONS = buildOptions(CONFIDENCE_LEVELS, (level) => level);
 
+/** Below this window width, the four levels need the card's padding to stay in one row. */
+const MIN_PADDED_WIDTH = 350;
+
 export function AttributionStatusCard(): ReactNode {
   const { item } = useRecord();
   const { applyUpdate } = useRecordEditor();
+  const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
 
   function changeFields(fields: Partial<Item>): void {
     applyUpdate(setItemFields(fields)).catch(showErrorToast);
@@ -30,12 +35,14 @@ export function AttributionStatusCard(): ReactNode {
         onChange={(unsigned) => changeFields({ unsigned })}
       />
       <Field label="Confidence">
-        <SegmentedControl
-          label="Confidence"
-          options={CONFIDENCE_OPTIONS}
-          value={item.attributionConfidence}
-          onChange={(attributionConfidence) => changeFields({ attributionConfidence })}
-        />
+        <View className={isNarrow ? '-mx-2.5' : 'mx-0'}>
+          <SegmentedControl
+            label="Confidence"
+            options={CONFIDENCE_OPTIONS}
+            value={item.attributionConfidence}
+            onChange={(attributionConfidence) => changeFields({ attributionConfidence })}
+          />
+        </View>
       </Field>
     </Card>
   );

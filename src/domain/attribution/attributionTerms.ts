@@ -10,6 +10,12 @@ export const FEATURE_TYPE_LABELS: Record<FeatureType, string> = {
   borderOrnament: 'Border ornament',
 };
 
+export const FEATURE_GROUP_LABELS: Record<FeatureType, string> = {
+  cartouche: 'Cartouches',
+  printingStyle: 'Printing',
+  borderOrnament: 'Borders',
+};
+
 export const COMPARISON_RESULTS = ['consistent', 'inconsistent', 'inconclusive'] as const;
 export type ComparisonResult = (typeof COMPARISON_RESULTS)[number];
 

@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 
-import { AttributionStatusCard } from '@/components/attribution/AttributionStatusCard';
+import { AttributionButtons, AttributionCards } from '@/components/attribution/AttributionCards';
+import { useAttributionActions } from '@/components/attribution/useAttributionActions';
+import { useRecord } from '@/hooks/useRecordEditor';
 
 export function AttributionStep(): ReactNode {
-  return <AttributionStatusCard />;
+  const hasComparisons = useRecord().comparisons.length > 0;
+  const { actions, overlays } = useAttributionActions();
+  return (
+    <>
+      <AttributionCards actions={actions} />
+      {hasComparisons && <AttributionButtons actions={actions} />}
+      {overlays}
+    </>
+  );
 }
