@@ -25,6 +25,7 @@ const UNIT_SPELLINGS: [MeasurementUnit, RegExp][] = [
 export const QUANTITY_PATTERN = '(?:\\d+[ -])?\\d+/\\d+|\\d+(?:[.,]\\d+)?|\\B[.,]\\d+';
 /** Regular expression source for a unit in the output of `normalizeMeasurementText`. */
 export const UNIT_PATTERN = '(?:mm|cm|m|in|ft)\\b';
+const NUMBER_WITH_UNIT = new RegExp(`\\d[.,]? (${UNIT_PATTERN})`);
 
 export function isMeasurementUnit(text: string | undefined): text is MeasurementUnit {
   return UNIT_SPELLINGS.some(([unit]) => unit === text);
@@ -45,6 +46,12 @@ export function normalizeMeasurementText(text: string): string {
     normalizedText = normalizedText.replace(spelling, ` ${unit} `);
   }
   return normalizedText.replace(/\s+/g, ' ').trim();
+}
+
+/** Returns the first unit that follows a number in `text`. */
+export function findStatedUnit(text: string): MeasurementUnit | null {
+  const unit = NUMBER_WITH_UNIT.exec(normalizeMeasurementText(text))?.[1];
+  return isMeasurementUnit(unit) ? unit : null;
 }
 
 /** Returns null for an improper fraction: "131/2" is a mistyped "13 1/2", not 65.5. */

@@ -1,0 +1,71 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Columns } from '@/components/ui/Columns';
+import { FormPage } from '@/components/ui/FormPage';
+import { EmptyState } from '@/components/ui/PageStates';
+import { formatCount } from '@/domain/text/wording';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useDeleteItems } from '@/hooks/useItems';
+import type { CompletedImport } from '@/hooks/useSpreadsheetImport';
+import { useAppNavigation } from '@/navigation/routes';
+import { resetDashboardQuery } from '@/stores/dashboardStore';
+import { requestConfirmation } from '@/stores/dialogStore';
+
+import { WarningsNotice } from './WarningsNotice';
+
+interface ResultPageProps {
+  result: CompletedImport;
+  onUndone: () => void;
+}
+
+export function ResultPage({ result: { plan, itemIds }, onUndone }: ResultPageProps): ReactNode {
+  const navigation = useAppNavigation();
+  const deleteItems = useDeleteItems();
+  const { runAction, isRunning, errorMessage } = useAsyncAction(
+    'Could not undo — please try again',
+  );
+  const itemCountText = formatCount(itemIds.length, 'item');
+  const title = `${itemCountText} imported`;
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  async function undoImport(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Undo this import?',
+      message: `This removes the ${itemCountText} just added. The rest of your vault and your file stay as they are.`,
+      confirmLabel: 'Remove',
+      cancelLabel: 'Keep',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await runAction(() => deleteItems(itemIds)))) onUndone();
+  }
+
+  function openDashboard(): void {
+    resetDashboardQuery('all');
+    navigation.popTo('Dashboard');
+  }
+
+  const footer = (
+    <Columns>
+      <Button label="Undo" variant="secondary" isBusy={isRunning} onPress={undoImport} />
+      <Button label="Done" isDisabled={isRunning} onPress={openDashboard} />
+    </Columns>
+  );
+  const skippedText =
+    plan.existingCount > 0
+      ? `${formatCount(plan.existingCount, 'other was', 'others were')} already in your vault. `
+      : '';
+  return (
+    <FormPage footer={footer} errorMessage={errorMessage}>
+      <EmptyState
+        icon="checkmark"
+        title={title}
+        message={`${skippedText}You can undo this import until you leave this screen.`}
+      />
+      <WarningsNotice warnings={plan.warnings} />
+    </FormPage>
+  );
+}
