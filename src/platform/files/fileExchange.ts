@@ -3,7 +3,7 @@ export interface PickedFile {
   name: string;
   size: number;
   readBytes(offset: number, length: number): Promise<Uint8Array>;
-  /** Closes and deletes the copy. */
+  /** Does nothing when the copy is already deleted. */
   deleteCopy(): void;
 }
 
@@ -25,10 +25,11 @@ export interface ExportFileWriter {
 
 /** Moves files in and out of the app through the system's document picker and share sheet. */
 export interface FileExchange {
-  /** Returns null when the user cancels. */
+  /** Returns null when the user cancels. A pick deletes the copy of the previous one. */
   pickFile(): Promise<PickedFile | null>;
   /** Starts a new export file and deletes the previous ones. */
   createExportFile(name: string, mimeType: string): Promise<ExportFileWriter>;
+  /** Resolves when the share sheet closes. Neither platform reports whether the file was sent. */
   shareFile(file: ExportFile): Promise<void>;
   /** Lets the user keep `file` in the phone's files. Returns false when they cancel. */
   saveFile(file: ExportFile): Promise<boolean>;
