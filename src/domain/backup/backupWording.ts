@@ -1,0 +1,54 @@
+import { getErrorMessage, StorageFullError } from '@/domain/errors';
+import type { Fact } from '@/domain/records/itemFacts';
+import { formatCount, formatInteger } from '@/domain/text/wording';
+
+import type { CollectionCounts } from './backupContents';
+
+/** Decimal units, as the file managers of both platforms show them. */
+const KILOBYTE = 1000;
+const MEGABYTE = 1000 * KILOBYTE;
+const GIGABYTE = 1000 * MEGABYTE;
+
+/** Formats "12 KB", "3.4 MB" or "1.2 GB", with a non-breaking space. */
+export function formatFileSize(byteCount: number): string {
+  if (byteCount >= GIGABYTE) return `${(byteCount / GIGABYTE).toFixed(1)}\u00a0GB`;
+  if (byteCount >= MEGABYTE) return `${(byteCount / MEGABYTE).toFixed(1)}\u00a0MB`;
+  return `${Math.ceil(byteCount / KILOBYTE)}\u00a0KB`;
+}
+
+export function getCountFacts({ itemCount, photoCount, citationCount }: CollectionCounts): Fact[] {
+  return [
+    createCountFact(itemCount, 'Item'),
+    createCountFact(photoCount, 'Photo'),
+    createCountFact(citationCount, 'Citation'),
+  ];
+}
+
+function createCountFact(count: number, noun: string): Fact {
+  return { label: count === 1 ? noun : `${noun}s`, value: formatInteger(count) };
+}
+
+/** Formats "“Islandia”" or "“Islandia” and 2 other sheets". `titles` is not empty. */
+export function formatTitleList([firstTitle, ...otherTitles]: string[]): string {
+  if (otherTitles.length === 0) return `“${firstTitle}”`;
+  return `“${firstTitle}” and ${formatCount(otherTitles.length, 'other sheet')}`;
+}
+
+export function describeBackupFailure(error: unknown): string {
+  return error instanceof StorageFullError
+    ? 'Could not back up — device storage full. Free some space and try again.'
+    : 'Could not back up — please try again';
+}
+
+export function describeVerificationFailure(error: unknown): string {
+  return error instanceof StorageFullError
+    ? 'Your device storage is too full to open this file. Free some space and try again.'
+    : getErrorMessage(error, 'This file could not be opened. Save it to this phone and try again.');
+}
+
+/** `backupSize` is in bytes. A restore needs about that much free space. */
+export function describeRestoreFailure(error: unknown, backupSize: number): string {
+  return error instanceof StorageFullError
+    ? `Could not restore — device storage full. Your vault is unchanged. Free about ${formatFileSize(backupSize)} and try again.`
+    : 'Could not restore — saving to this phone failed. Your vault is unchanged. Please try again.';
+}

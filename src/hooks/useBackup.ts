@@ -1,0 +1,48 @@
+import { useMutation, type MutationStatus } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { createBackup, type CreatedBackup } from '@/services/backup/createBackup';
+import { prepareRestore, type RestorePlan } from '@/services/backup/prepareRestore';
+import { restoreBackup } from '@/services/backup/restoreBackup';
+import { resetDashboardQuery } from '@/stores/dashboardStore';
+
+import { useAsyncAction } from './useAsyncAction';
+import { useCancellableTask, type CancellableTask } from './useCancellableTask';
+import { useServiceContext } from './useServiceContext';
+
+export function useCreateBackup(): CancellableTask<CreatedBackup> {
+  const context = useServiceContext();
+  return useCancellableTask((options) => createBackup(context, options));
+}
+
+/** Deletes the copy of the picked file when the screen closes. */
+export function usePrepareRestore(): CancellableTask<RestorePlan> {
+  const context = useServiceContext();
+  const task = useCancellableTask((options) => prepareRestore(context, options));
+  const file = task.state.status === 'succeeded' ? task.state.result.file : null;
+  useEffect(() => () => file?.deleteCopy(), [file]);
+  return task;
+}
+
+interface Restore {
+  status: MutationStatus;
+  fraction: number;
+  error: Error | null;
+  /** A call during a run, as in a double tap, is ignored. */
+  startRestore(): void;
+}
+
+export function useRestoreBackup(plan: RestorePlan): Restore {
+  const context = useServiceContext();
+  const { runAction } = useAsyncAction();
+  const [fraction, setFraction] = useState(0);
+  const { status, error, mutateAsync } = useMutation({
+    mutationFn: () => restoreBackup(context, plan.backup, setFraction),
+    onMutate: () => setFraction(0),
+    onSuccess() {
+      resetDashboardQuery('all');
+      context.playHaptic('success');
+    },
+  });
+  return { status, fraction, error, startRestore: () => runAction(() => mutateAsync()) };
+}

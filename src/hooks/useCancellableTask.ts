@@ -1,0 +1,47 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { TaskCancelledError } from '@/services/backup/progressTracker';
+import type { TaskOptions } from '@/services/spreadsheet/timeSlicing';
+
+type TaskState<Result> =
+  | { status: 'idle' }
+  | { status: 'running'; fraction: number }
+  | { status: 'succeeded'; result: Result }
+  | { status: 'failed'; error: unknown };
+
+export interface CancellableTask<Result> {
+  state: TaskState<Result>;
+  /** A call during a run, as in a double tap, is ignored. */
+  startTask(): void;
+  cancelTask(): void;
+}
+
+/** Runs a long task that stores nothing. A cancellation or a null result returns it to idle. */
+export function useCancellableTask<Result>(
+  runTask: (options: TaskOptions) => Promise<Result | null>,
+): CancellableTask<Result> {
+  const [state, setState] = useState<TaskState<Result>>({ status: 'idle' });
+  const controllerRef = useRef<AbortController | null>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  async function startTask(): Promise<void> {
+    if (controllerRef.current) return;
+    controllerRef.current = new AbortController();
+    setState({ status: 'running', fraction: 0 });
+    try {
+      const result = await runTask({
+        signal: controllerRef.current.signal,
+        onProgress: (fraction) => setState({ status: 'running', fraction }),
+      });
+      setState(result === null ? { status: 'idle' } : { status: 'succeeded', result });
+    } catch (error) {
+      setState(
+        error instanceof TaskCancelledError ? { status: 'idle' } : { status: 'failed', error },
+      );
+    } finally {
+      controllerRef.current = null;
+    }
+  }
+
+  return { state, startTask, cancelTask: () => controllerRef.current?.abort() };
+}

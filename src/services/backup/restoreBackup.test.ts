@@ -1,0 +1,140 @@
+import * as fc from 'fast-check';
+
+import { getFileNames } from '@/domain/photos/photoFiles';
+import {
+  createBackupBytes,
+  createSqliteDevice,
+  editArchive,
+  readRecordsWithBytes,
+  restoreBytes,
+} from '@test/backup/backupSteps';
+import { collectionArbitrary } from '@test/backup/collectionArbitrary';
+import type { FakeDevice } from '@test/fakes/fakeDevice';
+import { createItemRecord, createPhoto } from '@test/fixtures/records';
+
+const ZIP_SIGNATURES = [
+  [0x50, 0x4b, 0x03, 0x04],
+  [0x50, 0x4b, 0x07, 0x08],
+  [0x50, 0x4b, 0x01, 0x02],
+  [0x50, 0x4b, 0x05, 0x06],
+];
+
+const photoBytesArbitrary = fc
+  .array(fc.oneof(fc.array(fc.nat(255)), fc.constantFrom(...ZIP_SIGNATURES)))
+  .map((chunks) => Uint8Array.from(chunks.flat()));
+
+function createPhotographedRecord() {
+  return createItemRecord({}, { photos: [createPhoto()] });
+}
+
+async function restoreOnEmptyDevice(source: FakeDevice) {
+  const target = await createSqliteDevice();
+  await restoreBytes(target, await createBackupBytes(source));
+  return target;
+}
+
+it('restores any collection with equal records and identical photo bytes', async () => {
+  const property = fc.asyncProperty(
+    collectionArbitrary,
+    fc.gen(),
+    async (collection, generateValue) => {
+      const source = await createSqliteDevice(collection);
+      for (const fileName of await source.photoStorage.listFileNames()) {
+        const bytes = generateValue(() => photoBytesArbitrary);
+        await source.photoStorage.writeFile(fileName, bytes);
+      }
+
+      const target = await restoreOnEmptyDevice(source);
+
+      const { citations, settings } = await target.repositories.collection.readCollection();
+      expect(await readRecordsWithBytes(target)).toEqual(await readRecordsWithBytes(source));
+      expect(citations).toEqual(collection.citations);
+      expect(settings).toMatchObject(collection.settings);
+    },
+  );
+  await fc.assert(property, { seed: 1570, numRuns: 50 });
+});
+
+it('keeps the order of records that span several entries', async () => {
+  const records = Array.from({ length: 450 }, () => createItemRecord());
+
+  const target = await restoreOnEmptyDevice(await createSqliteDevice({ records }));
+
+  expect(await readRecordsWithBytes(target)).toEqual(records);
+});
+
+it('restores a backup that was unzipped and compressed again', async () => {
+  const source = await createSqliteDevice({ records: [createPhotographedRecord()] });
+  const compressedArchive = editArchive(await createBackupBytes(source), () => {});
+  const target = await createSqliteDevice();
+
+  await restoreBytes(target, compressedArchive);
+
+  expect(await readRecordsWithBytes(target)).toEqual(await readRecordsWithBytes(source));
+});
+
+it('restores a date that is still tomorrow on the restoring phone', async () => {
+  const record = createItemRecord({ dateKind: 'exact', dateExact: '2027-01-01', yearFrom: 2027 });
+  const archive = await createBackupBytes(await createSqliteDevice({ records: [record] }));
+  const target = await createSqliteDevice();
+  target.currentTime = new Date(2026, 11, 31);
+
+  await restoreBytes(target, archive);
+
+  expect(await readRecordsWithBytes(target)).toEqual([record]);
+});
+
+it('keeps the caption and thumbnail of a photo whose file was missing', async () => {
+  const photo = createPhoto({ caption: 'Before cleaning' });
+  const source = await createSqliteDevice({ records: [createItemRecord({}, { photos: [photo] })] });
+  await source.photoStorage.deleteFile(photo.fileName);
+
+  const target = await restoreOnEmptyDevice(source);
+
+  expect(await readRecordsWithBytes(target)).toEqual(await readRecordsWithBytes(source));
+});
+
+it('writes photos under generated names, whatever their entries are named', async () => {
+  const photo = createPhoto({ fileName: '../SQLite/platemark.db', thumbnailName: '/thumb.jpg' });
+  const source = await createSqliteDevice({ records: [createItemRecord({}, { photos: [photo] })] });
+  const target = await createSqliteDevice();
+  target.generateId = () => 'generated';
+
+  await restoreBytes(target, await createBackupBytes(source));
+
+  expect(await target.photoStorage.listFileNames()).toEqual([
+    'generated.jpg',
+    'generated.thumb.jpg',
+  ]);
+});
+
+it('sets lastBackupAt to the time of the restored backup', async () => {
+  const source = await createSqliteDevice();
+  source.getCurrentTime = () => new Date('2026-03-01T09:00:00.000Z');
+
+  const target = await restoreOnEmptyDevice(source);
+
+  const { lastBackupAt } = await target.repositories.settings.getSettings();
+  expect(lastBackupAt).toBe('2026-03-01T09:00:00.000Z');
+});
+
+describe('over an existing collection', () => {
+  let source: FakeDevice;
+  let target: FakeDevice;
+
+  beforeEach(async () => {
+    source = await createSqliteDevice({ records: [createPhotographedRecord()] });
+    target = await createSqliteDevice({ records: [createPhotographedRecord()] });
+    await restoreBytes(target, await createBackupBytes(source));
+  });
+
+  it('leaves only the records of the backup', async () => {
+    expect(await readRecordsWithBytes(target)).toEqual(await readRecordsWithBytes(source));
+  });
+
+  it('deletes the files of the replaced photos', async () => {
+    const { records } = await target.repositories.collection.readCollection();
+
+    expect(await target.photoStorage.listFileNames()).toEqual(getFileNames(records[0]!.photos));
+  });
+});

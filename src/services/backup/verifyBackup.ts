@@ -1,0 +1,57 @@
+import { assertConsistentCollection } from '@/domain/backup/assertConsistentCollection';
+import { summarizeBackup, type BackupContents } from '@/domain/backup/backupContents';
+import {
+  CITATIONS_ENTRY_NAME,
+  citationsEntrySchema,
+  getRecordsEntryName,
+  recordsEntrySchema,
+  SETTINGS_ENTRY_NAME,
+} from '@/domain/backup/backupFormat';
+import { getFileNames } from '@/domain/photos/photoFiles';
+import { settingsSchema } from '@/domain/records/schemas';
+import type { Collection, ItemRecord } from '@/domain/records/types';
+import type { PickedFile } from '@/platform/files/fileExchange';
+import type { TaskOptions } from '@/services/spreadsheet/timeSlicing';
+
+import { openBackupArchive, type BackupArchive } from './backupArchive';
+import { createProgressTracker, type ProgressTracker } from './progressTracker';
+
+export interface VerifiedBackup {
+  archive: BackupArchive;
+  collection: Collection;
+  contents: BackupContents;
+}
+
+/** Checks every record and photo of `file` and writes nothing. Rejects with FileRejectedError. */
+export async function verifyBackup(
+  file: PickedFile,
+  options: TaskOptions = {},
+): Promise<VerifiedBackup> {
+  const archive = await openBackupArchive(file);
+  const { manifest } = archive;
+  const stepCount = manifest.recordsEntryCount + manifest.photoFiles.length;
+  const tracker = createProgressTracker(stepCount, options);
+
+  const collection = await readCollection(archive, tracker);
+  assertConsistentCollection(collection);
+  for (const fileName of getFileNames(collection.records.flatMap((record) => record.photos))) {
+    const bytes = await archive.readPhotoFile(fileName);
+    if (bytes) await tracker.completeStep();
+  }
+  return { archive, collection, contents: summarizeBackup(collection, manifest) };
+}
+
+async function readCollection(
+  archive: BackupArchive,
+  tracker: ProgressTracker,
+): Promise<Collection> {
+  const settings = await archive.readJsonEntry(SETTINGS_ENTRY_NAME, settingsSchema);
+  const citations = await archive.readJsonEntry(CITATIONS_ENTRY_NAME, citationsEntrySchema);
+  const records: ItemRecord[] = [];
+  for (let entryIndex = 0; entryIndex < archive.manifest.recordsEntryCount; entryIndex++) {
+    const batch = await archive.readJsonEntry(getRecordsEntryName(entryIndex), recordsEntrySchema);
+    for (const record of batch) records.push(record);
+    await tracker.completeStep();
+  }
+  return { records, citations, settings };
+}
