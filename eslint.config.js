@@ -31,6 +31,40 @@ const FRAMEWORK_FREE_LAYERS = ['domain', 'repositories', 'services'];
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const NETWORK_MESSAGE = 'The app makes no network request.';
 
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const NETWORK_METHODS = [
+  'createDownloadTask',
+  'createUploadTask',
+  'downloadFileAsync',
+  'openURL',
+  'prefetch',
+  'sendBeacon',
+  'upload',
+];
+const NETWORK_IMPORTS = [
+  { regex: '^(expo/fetch|expo-updates|expo-web-browser|react-native-webview)' },
+  // A deep import would evade the rules on import names below.
+  { regex: '^(expo-file-system|expo-linking|expo-notifications|react-native)/' },
+  { regex: '^expo-file-system$', importNamePattern: '[Dd]ownload|[Uu]pload' },
+  { regex: '^expo-linking$', importNames: ['openURL'] },
+  { regex: '^expo-notifications$', importNamePattern: 'PushToken|Topic|ServerRegistration' },
+  { regex: '^react-native$', importNames: ['Networking'] },
+];
+/** Matches a remote URL, which an image would load. An XML namespace is never requested. */
+const REMOTE_URL_PATTERN = /^(http|ws)s?:..(?!www\.w3\.org|schemas\.)/;
+
+const RESTRICTED_IMPORTS = [
+  ...NETWORK_IMPORTS.map((pattern) => ({ ...pattern, message: NETWORK_MESSAGE })),
+  {
+    group: ['../*', '@test/*'],
+    message: 'Import a sibling with ./ or another directory of src with @/.',
+  },
+  {
+    regex: '^@expo/vector-icons$',
+    message: 'Import @expo/vector-icons/Ionicons; the root adds 4 MB of fonts.',
+  },
+];
+
 function createLayerConfig(layer) {
   const forbiddenLayers = Object.keys(ALLOWED_IMPORTS).filter(
     (otherLayer) => otherLayer !== layer && !ALLOWED_IMPORTS[layer].includes(otherLayer),
@@ -40,20 +74,7 @@ function createLayerConfig(layer) {
       group: forbiddenLayers.map((name) => `@/${name}/*`),
       message: `src/${layer} must not import this layer.`,
     },
-    {
-      group: ['../*', '@test/*'],
-      message: 'Import a sibling with ./ or another directory of src with @/.',
-    },
-    { regex: '^(expo/fetch|expo-updates|expo-file-system/legacy)$', message: NETWORK_MESSAGE },
-    {
-      group: ['expo-notifications'],
-      importNamePattern: 'PushToken|Topic',
-      message: NETWORK_MESSAGE,
-    },
-    {
-      regex: '^@expo/vector-icons$',
-      message: 'Import @expo/vector-icons/Ionicons; the root adds 4 MB of fonts.',
-    },
+    ...RESTRICTED_IMPORTS,
   ];
   if (FRAMEWORK_FREE_LAYERS.includes(layer)) {
     patterns.push({
@@ -89,17 +110,14 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
   },
-  Object.keys(ALLOWED_IMPORTS).map(createLayerConfig),
   {
     files: ['src/**', 'index.ts'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-imports': ['error', { patterns: RESTRICTED_IMPORTS }],
       'no-restricted-globals': [
         'error',
-        ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map((name) => ({
-          name,
-          message: NETWORK_MESSAGE,
-        })),
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
         ...['crypto', 'Worker', 'WebAssembly', 'window', 'document', 'navigator'].map((name) => ({
           name,
           message: HERMES_MESSAGE,
@@ -115,9 +133,10 @@ module.exports = defineConfig([
           'ListFormat',
           'RelativeTimeFormat',
         ].map((property) => ({ property, message: HERMES_MESSAGE })),
-        ...['fetch', 'downloadFileAsync', 'createDownloadTask', 'createUploadTask', 'upload'].map(
-          (property) => ({ property, message: NETWORK_MESSAGE }),
-        ),
+        ...[...NETWORK_GLOBALS, ...NETWORK_METHODS].map((property) => ({
+          property,
+          message: NETWORK_MESSAGE,
+        })),
         {
           property: 'localeCompare',
           message: 'localeCompare is slow in Hermes; compare sort keys.',
@@ -125,6 +144,12 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        { selector: `Literal[value=${REMOTE_URL_PATTERN}]`, message: NETWORK_MESSAGE },
+        { selector: `TemplateElement[value.raw=${REMOTE_URL_PATTERN}]`, message: NETWORK_MESSAGE },
+        {
+          selector: 'ImportExpression[source.value=/^(expo|react-native)/]',
+          message: `${NETWORK_MESSAGE} Use a static import, which lint can check.`,
+        },
         { selector: 'Literal[regex.flags=/v/]', message: HERMES_MESSAGE },
         {
           selector:
@@ -135,5 +160,6 @@ module.exports = defineConfig([
       ],
     },
   },
+  Object.keys(ALLOWED_IMPORTS).map(createLayerConfig),
   { files: TEST_FILES, ...jestPlugin.configs['flat/recommended'] },
 ]);
