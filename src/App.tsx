@@ -9,12 +9,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { DialogHost } from '@/components/ui/DialogHost';
 import { COLORS } from '@/constants/theme';
 import { useLaunchRecovery } from '@/hooks/useLaunchRecovery';
+import { useReminderStatus, useReminderSync } from '@/hooks/useReminder';
 import { ServiceContextProvider } from '@/hooks/useServiceContext';
-import { useStartup, type StartedApp } from '@/hooks/useStartup';
+import { useSettings } from '@/hooks/useSettings';
+import { useStartup } from '@/hooks/useStartup';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppDependencies } from '@/platform/appDependencies';
 import { ErrorBoundary } from '@/screens/failure/ErrorBoundary';
 import { FailureScreen } from '@/screens/failure/FailureScreen';
+import type { Launch } from '@/services/launchRecovery';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -41,7 +44,10 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
             {state.status === 'ready' && (
               <ServiceContextProvider value={state.app.context}>
                 <QueryClientProvider client={state.app.queryClient}>
-                  <AppContent app={state.app} />
+                  <DialogHost>
+                    <RootNavigator />
+                  </DialogHost>
+                  <AppLifecycle launch={state.app.launch} />
                 </QueryClientProvider>
               </ServiceContextProvider>
             )}
@@ -52,11 +58,12 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
   );
 }
 
-function AppContent({ app }: { app: StartedApp }): ReactNode {
-  useLaunchRecovery(app.launch);
-  return (
-    <DialogHost>
-      <RootNavigator />
-    </DialogHost>
-  );
+/** Runs the hooks that last as long as the app. It has no children, so its updates render no screen. */
+function AppLifecycle({ launch }: { launch: Launch }): null {
+  useLaunchRecovery(launch);
+  useReminderSync();
+  // Keeps both queries observed, because a write removes every query that has no observer.
+  useSettings();
+  useReminderStatus();
+  return null;
 }

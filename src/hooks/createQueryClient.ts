@@ -1,7 +1,11 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
+import type { ServiceContext } from '@/services/serviceContext';
+
+import { refreshReminder } from './refreshReminder';
+
 /** Returns a client for local data. Every mutation ends in `handleWrite`. */
-export function createQueryClient(): QueryClient {
+export function createQueryClient(context: ServiceContext): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
@@ -14,6 +18,8 @@ export function createQueryClient(): QueryClient {
     // Removed and not only invalidated, so that a screen never opens on outdated data.
     queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
     queryClient.invalidateQueries();
+    // Not awaited, so that scheduling never delays a save.
+    refreshReminder(context, queryClient);
   }
 
   return queryClient;

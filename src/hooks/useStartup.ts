@@ -51,12 +51,9 @@ export function useStartup(dependencies: AppDependencies): {
 async function openApp({ openDatabase, ...adapters }: AppDependencies): Promise<StartedApp> {
   const launchTime = adapters.getCurrentTime();
   const { repositories, isNewDatabase } = await openDatabase();
-  const queryClient = createQueryClient();
+  const context = { ...adapters, repositories };
+  const queryClient = createQueryClient(context);
   queryClient.setQueryData(queryKeys.settings, await repositories.settings.getSettings());
   queryClient.setQueryData(queryKeys.filterCounts, await repositories.search.getFilterCounts());
-  return {
-    context: { ...adapters, repositories },
-    queryClient,
-    launch: { launchTime, isNewDatabase },
-  };
+  return { context, queryClient, launch: { launchTime, isNewDatabase } };
 }

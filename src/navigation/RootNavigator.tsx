@@ -20,6 +20,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SpreadsheetExportScreen } from '@/screens/spreadsheetExport/SpreadsheetExportScreen';
 import { SpreadsheetImportScreen } from '@/screens/spreadsheetImport/SpreadsheetImportScreen';
 
+import { ReminderTapHandler } from './ReminderTapHandler';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -36,7 +37,11 @@ export function RootNavigator(): ReactNode {
           contentStyle: { backgroundColor: COLORS.background },
         }}
       >
-        <Stack.Screen name="Dashboard" getComponent={() => DashboardScreen} />
+        <Stack.Screen
+          name="Dashboard"
+          getComponent={() => DashboardScreen}
+          layout={({ children }) => <ReminderTapHandler>{children}</ReminderTapHandler>}
+        />
         <Stack.Screen name="ItemDetail" getComponent={() => ItemDetailScreen} />
         <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
         <Stack.Screen name="ConditionGrader" getComponent={() => ConditionGraderScreen} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card, CardHeader, Divider } from '@/components/ui/Card';
 import { NavigationRow } from '@/components/ui/ListRow';
@@ -14,23 +15,25 @@ export function RecordsCard(): ReactNode {
   return (
     <Card>
       <CardHeader title="Your Records" icon="archive-outline" />
-      <NavigationRow
-        title="Back up everything"
-        description={describeLastBackup(lastBackupAt, getCurrentTime())}
-        onPress={() => navigation.navigate('Backup')}
-      />
-      <Divider />
-      <NavigationRow title="Restore a backup" onPress={() => navigation.navigate('Restore')} />
-      <Divider />
-      <NavigationRow
-        title="Import a spreadsheet"
-        onPress={() => navigation.navigate('SpreadsheetImport')}
-      />
-      <Divider />
-      <NavigationRow
-        title="Export a spreadsheet"
-        onPress={() => navigation.navigate('SpreadsheetExport')}
-      />
+      <View className="-mb-2 gap-1.5">
+        <NavigationRow
+          title="Back up everything"
+          description={describeLastBackup(lastBackupAt, getCurrentTime())}
+          onPress={() => navigation.navigate('Backup')}
+        />
+        <Divider />
+        <NavigationRow title="Restore a backup" onPress={() => navigation.navigate('Restore')} />
+        <Divider />
+        <NavigationRow
+          title="Import a spreadsheet"
+          onPress={() => navigation.navigate('SpreadsheetImport')}
+        />
+        <Divider />
+        <NavigationRow
+          title="Export a spreadsheet"
+          onPress={() => navigation.navigate('SpreadsheetExport')}
+        />
+      </View>
     </Card>
   );
 }
