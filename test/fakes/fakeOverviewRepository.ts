@@ -18,14 +18,12 @@ export function createFakeOverviewRepository(database: FakeDatabase): OverviewRe
         .flatMap((record) => record.provenanceEntries)
         .filter((entry) => entry.isAcquisition);
       return {
-        groups: database
-          .buildSummaries()
-          .map(({ century, grade, missingFields }) => ({
-            century,
-            grade,
-            missingFields,
-            itemCount: 1,
-          })),
+        groups: database.buildSummaries().map(({ century, grade, missingFields }) => ({
+          century,
+          grade,
+          missingFields,
+          itemCount: 1,
+        })),
         oldestItem: findOldestItem(items),
         topMakers: findTopMakers(items),
         valuationTotals: sumByCurrency(items.flatMap((item) => item.valuation ?? [])),

@@ -4,7 +4,7 @@ import type { CurrencyTotal } from '@/domain/money/money';
 import { REQUIRED_FIELDS, type RequiredField } from '@/domain/records/completeness';
 import type { MakerField } from '@/domain/records/itemLabels';
 
-export const TOP_MAKER_COUNT = 5;
+export const TOP_MAKER_COUNT = 6;
 
 /** The items that share a century, a grade and a list of missing fields. */
 export interface ItemGroup {

@@ -1,11 +1,11 @@
-import { formatMoney, getCurrencyName, type CurrencyTotal } from '@/domain/money/money';
+import { formatMoney, type CurrencyTotal } from '@/domain/money/money';
 import type { Fact } from '@/domain/records/itemFacts';
 import { formatCount, joinParts } from '@/domain/text/wording';
 
-/** Returns one fact per currency: "Euro · 31 items", "€84,300". */
+/** Returns one fact per currency: "EUR · 31 items", "€84,300". */
 export function getTotalFacts(totals: CurrencyTotal[]): Fact[] {
   return totals.map(({ total, count }) => ({
-    label: joinParts([getCurrencyName(total.currency), formatCount(count, 'item')]),
+    label: joinParts([total.currency, formatCount(count, 'item')]),
     value: formatMoney(total),
   }));
 }

@@ -70,6 +70,9 @@ export const BASE_STYLES = html`<style>
     text-align: center;
     break-inside: avoid;
   }
+  .masthead + header {
+    padding-top: 30pt;
+  }
   h1 {
     font: 23pt/1.12 var(--serif-semibold);
     text-wrap: balance;

@@ -21,7 +21,7 @@ import {
   renderSection,
 } from './blocks';
 import { html, type Html } from './html';
-import { getPhotoLabel, renderFigure, renderFigureRows } from './photoBlocks';
+import { getPhotoLabel, renderFigure, renderFigureRows, renderLargePhoto } from './photoBlocks';
 import type { ImageUris, RenderContext } from './report';
 
 /** Returns null when nothing is recorded about the condition of `record`. */
@@ -97,7 +97,9 @@ function renderDamageMap(side: SheetSide, photos: Photo[], imageUris: ImageUris)
   if (!imageUri || markers.length === 0) return null;
   return html`
     <p class="label">${PHOTO_ROLE_LABELS[side]}</p>
-    <div class="damage-map"><img src="${imageUri}" alt="" />${markers.map(renderMarker)}</div>
+    <div class="damage-map">
+      ${renderLargePhoto(sheetPhoto, imageUri, markers.map(renderMarker))}
+    </div>
     <ol class="legend">
       ${markers.map(renderLegendEntry)}
     </ol>

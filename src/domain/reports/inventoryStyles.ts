@@ -39,7 +39,7 @@ export const INVENTORY_STYLES = html`<style>
     width: 72pt;
   }
   .grade {
-    width: 52pt;
+    width: 56pt;
     font: 9pt var(--caps);
   }
   .amounts {

@@ -6,10 +6,18 @@ import type { Photo } from '@/domain/records/types';
 import { html, type Html } from './html';
 import type { ImageUris } from './report';
 
-const FIGURES_PER_ROW = 3;
+const FIGURES_PER_ROW = 2;
 
 export function getPhotoLabel({ defectTag, role }: Photo): string {
   return defectTag ? DEFECT_LABELS[defectTag] : PHOTO_ROLE_LABELS[role];
+}
+
+/** Returns `photo` in a box of its own aspect ratio, in which `markers` are positioned. */
+export function renderLargePhoto(photo: Photo, imageUri: string, markers: Html[] = []): Html {
+  const style = `--aspect-ratio: ${(photo.width / photo.height).toFixed(3)}`;
+  return html`<div class="large-photo" style="${style}">
+    <img src="${imageUri}" alt="" />${markers}
+  </div>`;
 }
 
 /** An unreadable photo keeps its caption, which a marker on the damage map can refer to. */
@@ -30,6 +38,6 @@ export function renderFigure(photo: Photo, imageUris: ImageUris, markerNumber?: 
 
 export function renderFigureRows(figures: Html[]): Html[] {
   return splitIntoBatches(figures, FIGURES_PER_ROW).map(
-    (row) => html`<div class="columns">${row}</div>`,
+    (row) => html`<div class="figures">${row}</div>`,
   );
 }

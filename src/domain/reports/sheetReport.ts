@@ -15,14 +15,14 @@ import {
 } from './blocks';
 import { renderConditionReport } from './conditionReport';
 import { html, type Html, type HtmlContent } from './html';
-import { renderFigure, renderFigureRows } from './photoBlocks';
+import { renderFigure, renderFigureRows, renderLargePhoto } from './photoBlocks';
 import { renderProvenance, renderReferences, renderValuation } from './provenanceSections';
 import type { RenderContext, Report } from './report';
 import { SHEET_STYLES } from './sheetStyles';
 
 /** About 200 dpi across the page. */
 const LARGE_IMAGE_EDGE_PX = 1400;
-const SMALL_IMAGE_EDGE_PX = 640;
+const SMALL_IMAGE_EDGE_PX = 720;
 const MAX_LARGE_TITLE_LENGTH = 90;
 /** At 4 bytes per character, the file name stays below the limit of 255 bytes. */
 const MAX_FILE_TITLE_LENGTH = 56;
@@ -56,12 +56,13 @@ function renderBody(
   const { item } = record;
   const { imageUris, lengthUnit, today } = context;
   const [coverPhoto, ...otherPhotos] = getSheetPhotos(record.photos);
+  const coverUri = coverPhoto && imageUris.get(coverPhoto.fileName);
   // The heading shows the full title.
   const identificationFacts = getIdentificationFacts({ ...item, fullTitle: null }, lengthUnit);
   const otherFigures = otherPhotos.map((photo) => renderFigure(photo, imageUris));
   return [
     renderMasthead('Sheet Report', today),
-    renderCover(coverPhoto && imageUris.get(coverPhoto.fileName)),
+    coverUri && html`<div class="cover">${renderLargePhoto(coverPhoto, coverUri)}</div>`,
     renderHeading(item),
     renderSection('Identification', renderFactRows(identificationFacts)),
     renderSection('Makers', renderFactRows(getMakerFacts(item))),
@@ -74,10 +75,6 @@ function renderBody(
     renderSection('Further Views', renderFigureRows(otherFigures)),
     renderConditionReport(record, context),
   ];
-}
-
-function renderCover(imageUri: string | undefined): HtmlContent {
-  return imageUri && html`<div class="cover"><img src="${imageUri}" alt="" /></div>`;
 }
 
 function renderHeading(item: Item): Html {

@@ -1,16 +1,17 @@
 import { html } from './html';
 
 export const SHEET_STYLES = html`<style>
-  .cover {
-    width: fit-content;
+  .large-photo {
+    position: relative;
+    max-width: calc(290pt * var(--aspect-ratio));
+  }
+  .large-photo img {
+    width: 100%;
+  }
+  .cover .large-photo {
     margin: 16pt auto 0;
     padding: 4pt;
     border: 0.75pt solid var(--outline);
-    break-inside: avoid;
-  }
-  .cover img {
-    max-width: 100%;
-    max-height: 280pt;
   }
   .maker {
     margin-bottom: 3pt;
@@ -53,7 +54,12 @@ export const SHEET_STYLES = html`<style>
     color: var(--danger);
   }
 
+  .figures {
+    display: flex;
+    justify-content: space-between;
+  }
   figure {
+    width: 48.5%;
     padding: 2pt 0 3pt;
   }
   figcaption {
@@ -68,7 +74,7 @@ export const SHEET_STYLES = html`<style>
     display: flex;
     align-items: center;
     justify-content: center;
-    height: 94pt;
+    height: 145pt;
     background: var(--input);
     color: var(--muted);
   }
@@ -116,13 +122,8 @@ export const SHEET_STYLES = html`<style>
     text-align: center;
   }
   .damage-map {
-    position: relative;
-    width: fit-content;
-    margin: 3pt 0 7pt;
-  }
-  .damage-map img {
-    max-width: 100%;
-    max-height: 290pt;
+    /* Keeps a marker on the edge of the photo inside the page. */
+    margin: 5pt 9pt 9pt 0;
   }
   .damage-map .marker {
     position: absolute;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, CardHeader, Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { groupByKey } from '@/domain/arrays';
 import type { MakerCount } from '@/domain/overview/collectionOverview';
 import { ITEM_TEXT_LABELS } from '@/domain/records/itemLabels';
 import { formatCount } from '@/domain/text/wording';
@@ -13,10 +14,10 @@ export function MakersCard({ makers }: { makers: MakerCount[] }): ReactNode {
     <Card>
       <CardHeader title="Most Frequent Makers" icon="people-outline" />
       <View className="gap-2">
-        {makers.map((maker, index) => (
-          <Fragment key={`${maker.field} ${maker.name}`}>
+        {[...groupByKey(makers, (maker) => maker.name)].map(([name, fieldCounts], index) => (
+          <Fragment key={name}>
             {index > 0 && <Divider />}
-            <MakerRow {...maker} />
+            <MakerRow name={name} fieldCounts={fieldCounts} />
           </Fragment>
         ))}
       </View>
@@ -24,20 +25,25 @@ export function MakersCard({ makers }: { makers: MakerCount[] }): ReactNode {
   );
 }
 
-function MakerRow({ name, field, count }: MakerCount): ReactNode {
-  const countLabel = formatCount(count, 'item');
+function MakerRow({ name, fieldCounts }: { name: string; fieldCounts: MakerCount[] }): ReactNode {
+  const facts = fieldCounts.map(({ field, count }) => ({
+    label: ITEM_TEXT_LABELS[field],
+    value: formatCount(count, 'item'),
+  }));
+  const description = [name, ...facts.map(({ label, value }) => `${label}: ${value}`)].join(', ');
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${name}, ${ITEM_TEXT_LABELS[field]}: ${countLabel}`}
-      className="flex-row items-center gap-3"
-    >
-      <View className="flex-1">
-        <Text numberOfLines={2}>{name}</Text>
-        <Text variant="secondaryItalic">{ITEM_TEXT_LABELS[field]}</Text>
-      </View>
-      <Text variant="label">{countLabel}</Text>
+    <View accessible role="group" aria-label={description}>
+      <Text variant="strong" numberOfLines={2}>
+        {name}
+      </Text>
+      {facts.map(({ label, value }) => (
+        <View key={label} className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="secondaryItalic">{label}</Text>
+          <Text variant="secondary" color="text">
+            {value}
+          </Text>
+        </View>
+      ))}
     </View>
   );
 }
