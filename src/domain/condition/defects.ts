@@ -57,3 +57,7 @@ export function formatDefectList(defectKeys: readonly DefectKey[]): string {
     .map((key, index) => (index === 0 ? DEFECT_LABELS[key] : DEFECT_LABELS[key].toLowerCase()))
     .join(', ');
 }
+
+export function isScoredDefect(key: DefectKey): key is ScoredDefectKey {
+  return SCORED_DEFECT_KEYS.some((scoredKey) => scoredKey === key);
+}
