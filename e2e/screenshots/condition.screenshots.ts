@@ -1,14 +1,9 @@
 import { createItemRecord, createPhoto } from '@test/fixtures/records';
 
-import { SAMPLE_IMAGE_DIRECTORY, test, type PreviewApp } from '../previewApp';
+import { openGrader } from '../graderActions';
+import { SAMPLE_IMAGE_DIRECTORY, test } from '../previewApp';
 
 const PORTOLAN_TITLE = 'Portolan chart of the Mediterranean Sea';
-
-async function openGrader(app: PreviewApp, title: string) {
-  await app.openItem(title);
-  await app.pressButton('Condition');
-  await app.pressButton('Open Condition Grader');
-}
 
 test('grade', async ({ app }) => {
   await app.openScenario();
@@ -65,7 +60,7 @@ test('notes and photos', async ({ app, page }) => {
 });
 
 test('ungraded sheet', async ({ app }) => {
-  await app.openScenario();
+  await app.openScenario('camera-denied');
   await app.storeRecords([createItemRecord({ title: 'Chart of the Baltic' })]);
   await openGrader(app, 'Chart of the Baltic');
   await app.captureScreen('condition-grade-empty');
@@ -79,8 +74,16 @@ test('ungraded sheet', async ({ app }) => {
   ]);
   await app.findText('2 of 30 photos').waitFor();
   await app.captureScreen('condition-photos-untagged');
+  await app.pressButton('Camera');
+  await app.captureScreen('condition-camera-denied');
+  await app.findByRole('button', 'Add a tag').first().click();
+  await app.pressButton('Defect: Choose');
+  await app.pressControl('radio', /^Crease/);
+  await app.pressButton('Save');
+  await app.pressButton('Tick it');
   await app.pressControl('tab', 'Notes');
-  await app.pressControl('checkbox', 'Crease');
+  await app.fillField('Watermark', 'Crossed arrows');
+  await app.captureScreen('condition-notes-unsaved');
   await app.pressControl('tab', 'Grade');
   await app.pressButton('Save as Mint');
   await app.captureScreen('condition-mint-question');

@@ -8,6 +8,7 @@ import { toggleDefect } from '@/domain/condition/conditionEdits';
 import { summarizeSuggestion } from '@/domain/condition/conditionText';
 import { SCORED_DEFECT_KEYS, type ScoredDefectKey } from '@/domain/condition/defects';
 import { DEFECT_WEIGHTS } from '@/domain/condition/grading';
+import { useRecord } from '@/hooks/useRecordEditor';
 
 import type { ConditionForm } from './conditionForm';
 import { DefectRow } from './DefectRow';
@@ -29,10 +30,17 @@ interface DefectChecklistProps {
 }
 
 export function DefectChecklist({ form, repeatsSuggestion }: DefectChecklistProps): ReactNode {
+  const { photos } = useRecord();
   const { width, fontScale } = useWindowDimensions();
   const [showsExplanations, setShowsExplanations] = useState(false);
   const hasTwoColumns = !showsExplanations && width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   const { defects } = form.condition;
+
+  /** The longest label would break inside a word beside a photo count. */
+  function isHalfWidth(key: ScoredDefectKey): boolean {
+    const hasPhotos = photos.some((photo) => photo.defectTag === key);
+    return hasTwoColumns && !(key === 'foldReinforcement' && hasPhotos);
+  }
 
   function handleToggle(key: ScoredDefectKey): void {
     form.setFields(toggleDefect(key, form.condition, form.savedCondition));
@@ -43,7 +51,7 @@ export function DefectChecklist({ form, repeatsSuggestion }: DefectChecklistProp
     <Card>
       {SEVERITY_GROUPS.map(({ weight, title, rule }) => (
         <Fragment key={weight}>
-          <View className="-mb-1.5">
+          <View className="-mb-1.5 gap-0.5">
             <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
               <Text role="heading" variant="label">
                 {title}
@@ -52,7 +60,7 @@ export function DefectChecklist({ form, repeatsSuggestion }: DefectChecklistProp
             </View>
             <View className="-mr-3 flex-row flex-wrap">
               {SCORED_DEFECT_KEYS.filter((key) => DEFECT_WEIGHTS[key] === weight).map((key) => (
-                <View key={key} className={hasTwoColumns ? 'w-1/2' : 'w-full'}>
+                <View key={key} className={`pr-3 ${isHalfWidth(key) ? 'w-1/2' : 'w-full'}`}>
                   <DefectRow
                     form={form}
                     defectKey={key}

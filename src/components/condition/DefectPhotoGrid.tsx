@@ -77,7 +77,7 @@ function PhotoTile({ photo, markerNumber, onPress }: PhotoTileProps): ReactNode 
           variant="secondary"
           color="text"
           maxFontSizeMultiplier={MAX_LABEL_SCALE}
-          className="pt-1"
+          className="-mr-1.5 pt-1"
         >
           {tagLabel}
         </Text>

@@ -43,23 +43,21 @@ export function SuggestionCard({ condition }: { condition: Condition }): ReactNo
         style={SHADOWS.card}
         className={`gap-2 px-4 py-3 active:opacity-70 ${CARD_FRAME_CLASSES}`}
       >
-        <View className="min-h-[60px] flex-row items-center gap-3">
-          <View>
-            <View className="flex-row items-center gap-1">
-              <Text variant="label" {...LIMITED_SCALE}>
-                Suggested grade
-              </Text>
-              <Icon name="information-circle-outline" size={17} color="heading" />
-            </View>
+        <View>
+          <View className="flex-row items-center gap-1">
+            <Text variant="label" {...LIMITED_SCALE}>
+              Suggested grade
+            </Text>
+            <Icon name="information-circle-outline" size={17} color="heading" />
+            <Text variant="strong" className="flex-1 text-right" {...LIMITED_SCALE}>
+              {points}
+            </Text>
+          </View>
+          <View className="min-h-[38px] flex-row gap-3">
             <Text variant="display" style={{ color: GRADE_COLORS[grade] }} {...LIMITED_SCALE}>
               {formatGrade(grade)}
             </Text>
-          </View>
-          <View className="flex-1 items-end">
-            <Text variant="strong" {...LIMITED_SCALE}>
-              {points}
-            </Text>
-            <Text variant="secondary" className="text-right" {...LIMITED_SCALE}>
+            <Text variant="secondary" className="flex-1 self-center text-right" {...LIMITED_SCALE}>
               {explanation}
             </Text>
           </View>

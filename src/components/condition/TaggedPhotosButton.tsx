@@ -30,7 +30,7 @@ export function TaggedPhotosButton({ form, defectKey }: TaggedPhotosButtonProps)
           role="button"
           aria-label={`${DEFECT_LABELS[defectKey]}: ${formatCount(taggedIds.length, 'photo')}`}
           onPress={() => setViewedIds(taggedIds)}
-          className="min-h-11 min-w-11 items-start justify-center active:opacity-50"
+          className="-mx-1 min-h-11 min-w-11 items-center justify-center px-1 active:opacity-50"
         >
           <View className="flex-row items-center gap-0.5 rounded-badge bg-primary-subtle px-1 py-0.5">
             <Icon name="camera-outline" size={15} color="primary" />

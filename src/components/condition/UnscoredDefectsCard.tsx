@@ -38,7 +38,7 @@ export function UnscoredDefectsCard({ form }: { form: ConditionForm }): ReactNod
 
   function renderChip(key: UnscoredDefectKey): ReactNode {
     return (
-      <View key={key} className="max-w-full flex-row flex-wrap gap-x-1">
+      <View key={key} className="max-w-full flex-row flex-wrap">
         <Chip
           role="checkbox"
           label={DEFECT_LABELS[key]}

@@ -69,9 +69,9 @@ export function describeSavedGrade({ finalGrade, gradedAt }: Condition): string 
 
 /** States what the Save of the Item Editor does to the grade. */
 export function describeDraftGrade(edited: Condition, saved: Condition): string {
-  if (edited.finalGrade === null) return 'Save leaves this sheet ungraded';
+  if (edited.finalGrade === null) return 'Saving now leaves it ungraded';
   if (!hasGradeChanges(edited, saved)) return describeSavedGrade(saved);
-  return `Save grades this sheet ${formatGrade(edited.finalGrade)}`;
+  return 'Recorded when you save the sheet';
 }
 
 export function describeMintConflict(unscoredDefects: readonly UnscoredDefectKey[]): string {

@@ -2,13 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ConservationCard } from '@/components/condition/ConservationCard';
-import { DamageMapCard } from '@/components/condition/DamageMapCard';
-import { DefectPhotoButtons } from '@/components/condition/DefectPhotoButtons';
-import { DefectPhotosCard } from '@/components/condition/DefectPhotosCard';
 import { SuggestionCard } from '@/components/condition/SuggestionCard';
 import { useDefectPhotoImport } from '@/components/condition/useDefectPhotoImport';
 import { SavedRecordProvider } from '@/components/record/SavedRecordProvider';
-import { FormPage } from '@/components/ui/FormPage';
 import { buildOptions } from '@/components/ui/option';
 import { Screen, ScrollPage } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -19,6 +15,7 @@ import type { ScreenProps } from '@/navigation/routes';
 import { GradeHistoryCard } from './GradeHistoryCard';
 import { GradeTab } from './GradeTab';
 import { NotesTab } from './NotesTab';
+import { PhotosTab } from './PhotosTab';
 import { UnsavedTabLink } from './UnsavedTabLink';
 import { useGraderForm } from './useGraderForm';
 
@@ -68,12 +65,7 @@ function GraderTabs(): ReactNode {
       </View>
       {tab === 'grade' && <GradeTab form={form} />}
       {tab === 'notes' && <NotesTab form={form} />}
-      {tab === 'photos' && (
-        <FormPage footer={<DefectPhotoButtons photoImport={photoImport} />}>
-          <DamageMapCard form={form} />
-          <DefectPhotosCard form={form} photoImport={photoImport} />
-        </FormPage>
-      )}
+      {tab === 'photos' && <PhotosTab form={form} photoImport={photoImport} />}
       {tab === 'history' && (
         <ScrollPage>
           <ConservationCard />

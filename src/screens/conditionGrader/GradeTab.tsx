@@ -31,14 +31,19 @@ export function GradeTab({ form }: { form: GraderForm }): ReactNode {
   const isSaved = savedCondition.finalGrade !== null && !hasUnsavedGrade;
 
   async function saveGrade(fields: GradeFields): Promise<void> {
-    if (!(await confirmGrade({ ...condition, ...fields }))) {
-      // A declined override stays as an unsaved edit, so that its typed reason is not lost.
-      if (getOverride(fields)) form.setFields(fields);
-      return;
-    }
     await applyUpdate(setConditionFields(fields));
     form.setFields(fields);
-    playHaptic('success');
+  }
+
+  async function handleSave(): Promise<void> {
+    if (!(await confirmGrade({ ...condition, ...gradeFields }))) return;
+    if (await runAction(() => saveGrade(gradeFields))) playHaptic('success');
+  }
+
+  /** An unconfirmed override stays as an unsaved edit, so that its typed reason is not lost. */
+  async function handleOverride(fields: GradeFields): Promise<void> {
+    if (await confirmGrade({ ...condition, ...fields })) await saveGrade(fields);
+    else form.setFields(fields);
   }
 
   const footer = (
@@ -50,7 +55,7 @@ export function GradeTab({ form }: { form: GraderForm }): ReactNode {
           label={isSaved ? 'Saved' : `Save as ${formatGrade(gradeFields.finalGrade)}`}
           isBusy={isRunning}
           isDisabled={isSaved}
-          onPress={() => runAction(() => saveGrade(gradeFields))}
+          onPress={handleSave}
         />
       </Columns>
     </>
@@ -65,7 +70,7 @@ export function GradeTab({ form }: { form: GraderForm }): ReactNode {
       {isOverriding && (
         <OverrideSheet
           condition={condition}
-          onSave={saveGrade}
+          onSave={handleOverride}
           onClose={() => setIsOverriding(false)}
         />
       )}

@@ -30,6 +30,7 @@ export function ConditionStep(): ReactNode {
   return (
     <>
       <SuggestionCard condition={form.condition} />
+      <OverrideNotice form={form} />
       <DefectChecklist form={form} repeatsSuggestion />
       <DraftGradeCard form={form} />
       <PaperCard form={form} />
@@ -52,10 +53,14 @@ function DraftGradeCard({ form }: { form: ConditionForm }): ReactNode {
   return (
     <Card>
       <View className="flex-row items-center gap-3">
-        <Text className="flex-1">{describeDraftGrade(condition, savedCondition)}</Text>
+        <View className="flex-1">
+          <Text role="heading" variant="heading">
+            Your Grade
+          </Text>
+          <Text variant="secondary">{describeDraftGrade(condition, savedCondition)}</Text>
+        </View>
         <GradeBadge grade={condition.finalGrade} />
       </View>
-      <OverrideNotice form={form} />
       <Columns>
         <Button variant="secondary" label="Override" onPress={() => setIsOverriding(true)} />
         {condition.finalGrade === null && (
