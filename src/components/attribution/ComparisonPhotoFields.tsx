@@ -78,7 +78,7 @@ function PhotoField(props: PhotoFieldProps): ReactNode {
     }
     if (isAtLimit) {
       return (
-        <Text variant="secondary">{`This sheet already has ${MAX_PHOTOS_PER_ITEM} photos.`}</Text>
+        <Text variant="secondary">{`This sheet already has ${MAX_PHOTOS_PER_ITEM} photos. Delete one to add another.`}</Text>
       );
     }
     return (

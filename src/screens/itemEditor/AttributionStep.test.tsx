@@ -1,0 +1,47 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { saveComparison, startComparison } from '@test/attributionActions';
+import type { FakeDevice } from '@test/fakes/fakeDevice';
+import { renderApp } from '@test/renderApp';
+import { fillField, pressButton, pressControl } from '@test/userActions';
+
+describe('the Attribution step of a new item', () => {
+  let device: FakeDevice;
+
+  beforeEach(async () => {
+    device = await renderApp();
+    await pressButton('Add a sheet');
+    await fillField('Title', 'Islandia');
+    await fillField('Year', '1590');
+    await pressControl('tab', 'Attribution');
+  });
+
+  it('saves the attribution with the item', async () => {
+    await pressControl('switch', 'Unsigned or uncertain');
+    await pressControl('radio', 'Probable');
+    await startComparison('Strapwork frame');
+    await saveComparison();
+
+    await pressButton('Save');
+
+    expect(await screen.findByText('Unsigned · Probable · 1 comparison')).toBeOnTheScreen();
+  });
+
+  it('deletes the photo files of a comparison when the item is discarded', async () => {
+    await startComparison('Strapwork frame');
+    await pressButton('Add photo of this sheet');
+    await pressButton('Camera');
+    await saveComparison();
+
+    await pressButton('Cancel');
+    await pressButton('Discard');
+
+    await waitFor(async () => expect(await device.photoStorage.listFileNames()).toEqual([]));
+  });
+
+  it('marks the unsaved date in the style guide', async () => {
+    await pressButton('Browse the style guide');
+
+    expect(screen.getByText('This sheet, 1590')).toBeOnTheScreen();
+  });
+});
