@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { saveComparison, startComparison } from '@test/attributionActions';
 import type { FakeDevice } from '@test/fakes/fakeDevice';
+import { createItemRecord } from '@test/fixtures/records';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
@@ -9,7 +10,7 @@ describe('the Attribution step of a new item', () => {
   let device: FakeDevice;
 
   beforeEach(async () => {
-    device = await renderApp();
+    device = await renderApp({ records: [createItemRecord({ title: 'Polus Arcticus' })] });
     await pressButton('Add a sheet');
     await fillField('Title', 'Islandia');
     await fillField('Year', '1590');
