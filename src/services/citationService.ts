@@ -24,3 +24,11 @@ export async function addCitation(
   await citations.putCitation(citation);
   return citation;
 }
+
+export function updateCitation(context: ServiceContext, citation: Citation): Promise<void> {
+  return context.repositories.citations.putCitation(citation);
+}
+
+export function deleteCitation(context: ServiceContext, citationId: string): Promise<void> {
+  return context.repositories.citations.deleteCitation(citationId);
+}

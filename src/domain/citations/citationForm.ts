@@ -6,13 +6,24 @@ import { trimToNull } from '@/domain/text/wording';
 export type CitationContent = Omit<Citation, 'id'>;
 export type CitationValues = Record<keyof CitationContent, string>;
 
+/** The position in a work, which both a citation and a link can hold. */
+type Locator = Pick<Citation, 'pagePlate' | 'catalogueNo'>;
+export type LocatorValues = Record<keyof Locator, string>;
+
+export function buildLocatorValues(locator: Partial<Locator>): LocatorValues {
+  return { pagePlate: locator.pagePlate ?? '', catalogueNo: locator.catalogueNo ?? '' };
+}
+
+export function parseLocatorValues(values: LocatorValues): Locator {
+  return { pagePlate: trimToNull(values.pagePlate), catalogueNo: trimToNull(values.catalogueNo) };
+}
+
 export function buildCitationValues(citation: Partial<CitationContent>): CitationValues {
   return {
     work: citation.work ?? '',
     author: citation.author ?? '',
     year: citation.year?.toString() ?? '',
-    pagePlate: citation.pagePlate ?? '',
-    catalogueNo: citation.catalogueNo ?? '',
+    ...buildLocatorValues(citation),
   };
 }
 
@@ -33,8 +44,7 @@ export function parseCitationValues(
       work,
       author: trimToNull(values.author),
       year: yearText === '' ? null : Number(yearText),
-      pagePlate: trimToNull(values.pagePlate),
-      catalogueNo: trimToNull(values.catalogueNo),
+      ...parseLocatorValues(values),
     },
   };
 }

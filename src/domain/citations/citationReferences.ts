@@ -10,7 +10,10 @@ export function getCitationIds(record: ItemRecord): string[] {
 }
 
 /** Returns the citations linked to `record`, each with the page and number of its link. */
-export function getLinkedCitations(record: ItemRecord, citations: Citation[]): Citation[] {
+export function getLinkedCitations(
+  record: Pick<ItemRecord, 'citationLinks'>,
+  citations: Citation[],
+): Citation[] {
   return record.citationLinks.flatMap((link) => {
     const citation = citations.find(({ id }) => id === link.citationId);
     return citation ? [applyCitationLink(citation, link)] : [];
