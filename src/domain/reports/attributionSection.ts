@@ -1,11 +1,16 @@
+import { getAttributionFacts } from '@/domain/attribution/attributionFacts';
 import {
   COMPARISON_RESULT_LABELS,
   FEATURE_TYPE_LABELS,
 } from '@/domain/attribution/attributionTerms';
+import {
+  getComparisonsWithPhotos,
+  getOwnPhotos,
+  type ComparisonWithPhotos,
+} from '@/domain/attribution/comparisons';
 import { getLinkedCitations } from '@/domain/citations/citationReferences';
 import { formatCitation } from '@/domain/citations/citationText';
-import { omitEmptyFacts } from '@/domain/records/itemFacts';
-import type { Citation, Comparison, ItemRecord, Photo } from '@/domain/records/types';
+import type { Citation, ItemRecord } from '@/domain/records/types';
 import { joinParts } from '@/domain/text/wording';
 
 import { renderFactRows, renderParagraphs, renderSection } from './blocks';
@@ -18,24 +23,19 @@ export function renderAttribution(
   citations: Citation[],
   imageUris: ImageUris,
 ): Html | null {
-  const { unsigned, attributionConfidence } = record.item;
-  const facts = omitEmptyFacts([
-    ['Status', unsigned ? 'Unsigned or uncertain' : null],
-    ['Confidence', attributionConfidence === 'Unknown' ? null : attributionConfidence],
-  ]);
   // A linked citation comes first, because it has the page and number of this sheet.
   const citedWorks = [...getLinkedCitations(record, citations), ...citations];
   return renderSection('Attribution', [
-    ...renderFactRows(facts),
+    ...renderFactRows(getAttributionFacts(record.item)),
     ...renderParagraphs(record.notes.attributionNotes),
-    ...record.comparisons.map((comparison) => [
+    ...getComparisonsWithPhotos(record).map((comparison) => [
       renderComparison(comparison, citedWorks),
-      renderComparisonPhotos(comparison, record.photos, imageUris),
+      renderFigureRows(getOwnPhotos(comparison).map((photo) => renderFigure(photo, imageUris))),
     ]),
   ]);
 }
 
-function renderComparison(comparison: Comparison, citations: Citation[]): Html {
+function renderComparison(comparison: ComparisonWithPhotos, citations: Citation[]): Html {
   const { featureType, candidateMaker, result, observation, referenceText } = comparison;
   const citation = citations.find(({ id }) => id === comparison.citationId);
   const reference = joinParts([referenceText, citation && formatCitation(citation)], '; ');
@@ -47,15 +47,4 @@ function renderComparison(comparison: Comparison, citations: Citation[]): Html {
     ${renderParagraphs(observation)}
     ${reference && html`<p class="note">Compared with ${reference}</p>`}
   `;
-}
-
-function renderComparisonPhotos(
-  comparison: Comparison,
-  photos: Photo[],
-  imageUris: ImageUris,
-): Html[] {
-  const figures = [comparison.photoId, comparison.referencePhotoId]
-    .flatMap((photoId) => photos.find(({ id }) => id === photoId) ?? [])
-    .map((photo) => renderFigure(photo, imageUris));
-  return renderFigureRows(figures);
 }
