@@ -6,6 +6,15 @@ import { Notice } from '@/components/ui/Notice';
 import { useServiceContext } from '@/hooks/useServiceContext';
 
 const TITLE = 'Notifications are off';
+const REQUEST_TEXT = {
+  message: 'Platemark needs your permission to remind you on this device.',
+  label: 'Allow notifications',
+};
+const SYSTEM_SETTINGS_TEXT = {
+  message:
+    'A reminder arrives as a notification. Allow them for Platemark in your device’s settings.',
+  label: 'Open Settings',
+};
 
 interface PermissionNoticeProps {
   canRequest: boolean;
@@ -19,24 +28,10 @@ export function PermissionNotice({ canRequest, onRequest }: PermissionNoticeProp
   }, []);
 
   // iOS lists an app's notifications in system settings only after the app has prompted.
-  if (canRequest) {
-    return (
-      <Notice
-        tone="warning"
-        title={TITLE}
-        message="Platemark needs your permission to remind you on this device."
-      >
-        <LinkButton label="Allow notifications" onPress={onRequest} />
-      </Notice>
-    );
-  }
+  const { message, label } = canRequest ? REQUEST_TEXT : SYSTEM_SETTINGS_TEXT;
   return (
-    <Notice
-      tone="warning"
-      title={TITLE}
-      message="A reminder arrives as a notification. Allow them for Platemark in your device’s settings."
-    >
-      <LinkButton label="Open Settings" onPress={openSystemSettings} />
+    <Notice tone="warning" title={TITLE} message={message}>
+      <LinkButton label={label} onPress={canRequest ? onRequest : openSystemSettings} />
     </Notice>
   );
 }

@@ -16,11 +16,13 @@ export function RecordsCard(): ReactNode {
     <Card>
       <CardHeader title="Your Records" icon="archive-outline" />
       <View className="-mb-2 gap-1.5">
-        <NavigationRow
-          title="Back up everything"
-          description={describeLastBackup(lastBackupAt, getCurrentTime())}
-          onPress={() => navigation.navigate('Backup')}
-        />
+        <View className="pb-1.5">
+          <NavigationRow
+            title="Back up everything"
+            description={describeLastBackup(lastBackupAt, getCurrentTime())}
+            onPress={() => navigation.navigate('Backup')}
+          />
+        </View>
         <Divider />
         <NavigationRow title="Restore a backup" onPress={() => navigation.navigate('Restore')} />
         <Divider />
