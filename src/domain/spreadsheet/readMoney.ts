@@ -40,9 +40,31 @@ function needsCurrency(amountText: string, defaultCurrency: string): boolean {
   return result.code === 'tooManyDecimals' || SHARED_CURRENCY_LABEL.test(amountText);
 }
 
+function removeNumber(amountText: string): string {
+  return amountText.replace(/[\d.,\s]/g, '');
+}
+
+/**
+ * True for "387.625" in a column that also has "310.50". There it is an unrounded result of a
+ * formula, which the parser would read as grouped thousands. Only amounts with the same currency
+ * label count, since each currency can have its own notation.
+ */
+function hasThreeDecimals(amountText: string, samples: string[]): boolean {
+  const separator = /^\D*\d{1,3}([.,])\d{3}\D*$/.exec(amountText)?.[1];
+  if (!separator) return false;
+  const decimalSeparators = new Set(
+    samples
+      .filter((sample) => removeNumber(sample) === removeNumber(amountText))
+      .flatMap((sample) => /\d([.,])\d\d?\D*$/.exec(sample)?.[1] ?? []),
+  );
+  return decimalSeparators.size === 1 && decimalSeparators.has(separator);
+}
+
 export function readMoney(reader: RowReader, field: MoneyField): Money | null {
+  const samples = reader.context.columnsByTarget.get(field)?.samples ?? [];
   const parsed = reader.readValue(field, 'an amount', (cellText) => {
     const amountText = normalizeNumberText(cellText);
+    if (hasThreeDecimals(amountText, samples)) return createParseError('ambiguousSeparator');
     const currency = resolveCurrency(reader, field, amountText);
     return currency ? parseMoney(amountText, currency) : createParseError('unknownCurrency');
   });

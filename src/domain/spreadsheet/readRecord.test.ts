@@ -133,6 +133,18 @@ describe('money', () => {
     expect((await planRows({ Paid: '400 kr' })).ambiguousCells).toHaveProperty('currency');
   });
 
+  it('does not read three decimals as thousands in a column with decimal points', async () => {
+    const { warnings } = await planRows({ Paid: '387.625' }, { Paid: '310.50' });
+
+    expect(warnings).toMatchObject([{ rowNumber: 2, code: 'ambiguousSeparator' }]);
+  });
+
+  it('reads grouped thousands beside the decimal point of another currency', async () => {
+    const { record } = await planRows({ Value: 'EUR 1.900' }, { Value: '£310.50' });
+
+    expect(record.item.valuation?.amountMinor).toBe(190000);
+  });
+
   it('applies the currency column to a valuation too', async () => {
     const { record } = await planRows({ Value: '40', Currency: 'EUR' });
 

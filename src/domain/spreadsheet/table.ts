@@ -41,8 +41,9 @@ export function listHeaderCandidates(worksheet: Worksheet): Row[] {
   return worksheet.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
 }
 
+/** A cell that starts with a year marks a row of data, even if "Map" or "Print" stands beside it. */
 function containsYear(row: Row): boolean {
-  return row.cells.some((cell) => /\b1[5-9]\d\d\b/.test(cell));
+  return row.cells.some((cell) => /^\W?(?:c[a-z]{0,4}\.? ?)?1[5-9]\d\d\b/.test(cell));
 }
 
 /**

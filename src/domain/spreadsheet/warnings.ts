@@ -36,6 +36,7 @@ const PARSE_ERROR_CAUSES: Record<string, string> = {
   multipleSizes: 'lists several sizes',
   tooSmall: 'is less than 1 mm',
   tooLarge: 'is too large for a sheet',
+  ambiguousSeparator: 'could be thousands or have three decimal places',
   negativeAmount: 'is a negative amount',
   unknownCurrency: 'has no clear currency',
   tooManyDecimals: 'has too many decimal places for its currency',

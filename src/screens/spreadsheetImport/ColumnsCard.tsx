@@ -1,4 +1,5 @@
 import { Fragment, memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Card, CardHeader, Divider } from '@/components/ui/Card';
 import { buildOptions, type Option } from '@/components/ui/option';
@@ -48,13 +49,15 @@ export const ColumnsCard = memo(function ColumnsCard({
   return (
     <Card>
       <CardHeader title="Columns">
-        <Select
-          label="Column names"
-          appearance="chip"
-          options={buildHeaderOptions(table.worksheet)}
-          value={table.headerRow}
-          onChange={changeHeaderRow}
-        />
+        <View className="max-w-[56%]">
+          <Select
+            label="Column names"
+            appearance="chip"
+            options={buildHeaderOptions(table.worksheet)}
+            value={table.headerRow}
+            onChange={changeHeaderRow}
+          />
+        </View>
       </CardHeader>
       {table.columns.map((column, index) => (
         <Fragment key={column.cellIndex}>

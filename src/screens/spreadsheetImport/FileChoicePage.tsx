@@ -4,6 +4,7 @@ import { DescriptionList } from '@/components/spreadsheet/DescriptionList';
 import { Button } from '@/components/ui/Button';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { FormPage } from '@/components/ui/FormPage';
+import { ErrorNotice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useSpreadsheetPicker } from '@/hooks/useSpreadsheetImport';
@@ -42,7 +43,9 @@ export function FileChoicePage({
   );
 
   return (
-    <FormPage footer={footer} errorMessage={errorMessage}>
+    // A refusal is too long for the footer at large text sizes. The key scrolls back up to it.
+    <FormPage key={errorMessage} footer={footer}>
+      <ErrorNotice message={errorMessage} />
       <Card>
         <CardHeader icon="grid-outline" title="Bring Your List" />
         <Text>

@@ -13,6 +13,7 @@ import { useAppNavigation } from '@/navigation/routes';
 import { resetDashboardQuery } from '@/stores/dashboardStore';
 import { requestConfirmation } from '@/stores/dialogStore';
 
+import { AddedItemsCard } from './AddedItemsCard';
 import { WarningsNotice } from './WarningsNotice';
 
 interface ResultPageProps {
@@ -63,9 +64,10 @@ export function ResultPage({ result: { plan, itemIds }, onUndone }: ResultPagePr
       <EmptyState
         icon="checkmark"
         title={title}
-        message={`${skippedText}You can undo this import until you leave this screen.`}
+        message={`${skippedText}You can undo this until you leave.`}
       />
       <WarningsNotice warnings={plan.warnings} />
+      <AddedItemsCard records={plan.records} />
     </FormPage>
   );
 }

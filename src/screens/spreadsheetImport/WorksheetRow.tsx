@@ -16,6 +16,8 @@ interface WorksheetRowProps {
 
 export function WorksheetRow({ tables, setup, onChange }: WorksheetRowProps): ReactNode {
   if (tables.length === 1) return null;
+  // A change of the header row replaces `setup.table`, but not its worksheet.
+  const selectedTable = tables.find(({ worksheet }) => worksheet === setup.table.worksheet);
   return (
     <>
       <Divider />
@@ -28,8 +30,8 @@ export function WorksheetRow({ tables, setup, onChange }: WorksheetRowProps): Re
             label: table.worksheet.name,
             description: formatCount(table.rows.length, 'row'),
           }))}
-          value={setup.table}
-          onChange={(table) => onChange(table === setup.table ? setup : proposeSetup(table))}
+          value={selectedTable ?? null}
+          onChange={(table) => onChange(table === selectedTable ? setup : proposeSetup(table))}
         />
       </ChoiceRow>
     </>

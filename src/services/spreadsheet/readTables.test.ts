@@ -55,6 +55,10 @@ describe('delimited text', () => {
     expect(await readCells(encodeText('Islandia,1590\nGuiana,1635'))).toHaveLength(2);
   });
 
+  it('finds a header that mentions a year', async () => {
+    expect(await readCells(encodeText('Title,Value 1999\nIslandia,40'))).toHaveLength(1);
+  });
+
   it('names the row whose quote is never closed', async () => {
     const bytes = encodeText('Title,Year\nIslandia,1590\n"Guiana,1635\nAfrica,1644');
 
