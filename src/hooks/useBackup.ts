@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { createBackup, type CreatedBackup } from '@/services/backup/createBackup';
 import { prepareRestore, type RestorePlan } from '@/services/backup/prepareRestore';
-import { restoreBackup } from '@/services/backup/restoreBackup';
+import { restoreBackup, wasRestoreInterrupted } from '@/services/backup/restoreBackup';
 import { resetDashboardQuery } from '@/stores/dashboardStore';
 
 import { useAsyncAction } from './useAsyncAction';
@@ -45,4 +45,16 @@ export function useRestoreBackup(plan: RestorePlan): Restore {
     },
   });
   return { status, fraction, error, startRestore: () => runAction(() => mutateAsync()) };
+}
+
+/** Reads once, at mount. A query would read again after launch recovery deleted the marker. */
+export function useInterruptedRestore(): { wasInterrupted: boolean; dismissNotice(): void } {
+  const context = useServiceContext();
+  const [wasInterrupted, setWasInterrupted] = useState(false);
+  useEffect(() => {
+    wasRestoreInterrupted(context).then((result) => {
+      if (result) setWasInterrupted(true);
+    });
+  }, [context]);
+  return { wasInterrupted, dismissNotice: () => setWasInterrupted(false) };
 }

@@ -12,6 +12,8 @@ import { collectionArbitrary } from '@test/backup/collectionArbitrary';
 import type { FakeDevice } from '@test/fakes/fakeDevice';
 import { createItemRecord, createPhoto } from '@test/fixtures/records';
 
+import { wasRestoreInterrupted } from './restoreBackup';
+
 const ZIP_SIGNATURES = [
   [0x50, 0x4b, 0x03, 0x04],
   [0x50, 0x4b, 0x07, 0x08],
@@ -116,6 +118,24 @@ it('sets lastBackupAt to the time of the restored backup', async () => {
 
   const { lastBackupAt } = await target.repositories.settings.getSettings();
   expect(lastBackupAt).toBe('2026-03-01T09:00:00.000Z');
+});
+
+it('reports a restore that stopped before its transaction as interrupted', async () => {
+  const device = await createSqliteDevice();
+  const archive = await createBackupBytes(device);
+
+  await new Promise<void>((reportStop) => {
+    device.repositories.collection.replaceCollection = () => new Promise(() => reportStop());
+    restoreBytes(device, archive);
+  });
+
+  expect(await wasRestoreInterrupted(device)).toBe(true);
+});
+
+it('does not report a finished restore as interrupted', async () => {
+  const target = await restoreOnEmptyDevice(await createSqliteDevice());
+
+  expect(await wasRestoreInterrupted(target)).toBe(false);
 });
 
 describe('over an existing collection', () => {

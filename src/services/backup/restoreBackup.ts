@@ -11,6 +11,9 @@ import type { VerifiedBackup } from './verifyBackup';
 /** For the progress only: inserting this many records counts as much as copying one file. */
 const RECORDS_PER_STEP = 20;
 
+/** Exists in the photo directory while a restore runs. No row references it. */
+const MARKER_FILE_NAME = 'restore-in-progress';
+
 interface FileCopy {
   sourceName: string;
   targetName: string;
@@ -32,6 +35,7 @@ export async function restoreBackup(
 
   let replacedNames: string[];
   try {
+    await context.photoStorage.writeFile(MARKER_FILE_NAME, new Uint8Array(1));
     await copyFiles(context, archive, fileCopies, createProgressTracker(stepCount, { onProgress }));
     replacedNames = await context.repositories.collection.replaceCollection(
       { ...collection, records, settings },
@@ -40,10 +44,18 @@ export async function restoreBackup(
     );
   } catch (error) {
     const copiedNames = fileCopies.map((fileCopy) => fileCopy.targetName);
-    await deleteUnreferencedFiles(context, copiedNames);
+    await deleteUnreferencedFiles(context, [...copiedNames, MARKER_FILE_NAME]);
     throw error;
   }
-  await deleteUnreferencedFiles(context, replacedNames);
+  await deleteUnreferencedFiles(context, [MARKER_FILE_NAME, ...replacedNames]);
+}
+
+/** True after a process was killed during a restore, until launch recovery deletes the marker. */
+export function wasRestoreInterrupted(context: ServiceContext): Promise<boolean> {
+  return context.photoStorage.readFile(MARKER_FILE_NAME).then(
+    () => true,
+    () => false,
+  );
 }
 
 /** The names are generated, so that no text of the archive decides where a file is written. */
