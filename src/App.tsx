@@ -8,7 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { DialogHost } from '@/components/ui/DialogHost';
 import { COLORS } from '@/constants/theme';
-import { useLaunchRecovery } from '@/hooks/useLaunchRecovery';
+import { useLaunchCleanup } from '@/hooks/useLaunchCleanup';
 import { useReminderStatus, useReminderSync } from '@/hooks/useReminder';
 import { ServiceContextProvider } from '@/hooks/useServiceContext';
 import { useSettings } from '@/hooks/useSettings';
@@ -17,7 +17,7 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import type { AppDependencies } from '@/platform/appDependencies';
 import { ErrorBoundary } from '@/screens/failure/ErrorBoundary';
 import { FailureScreen } from '@/screens/failure/FailureScreen';
-import type { Launch } from '@/services/launchRecovery';
+import type { Launch } from '@/services/launchCleanup';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -60,7 +60,7 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
 
 /** Runs the hooks that last as long as the app. It has no children, so its updates render no screen. */
 function AppLifecycle({ launch }: { launch: Launch }): null {
-  useLaunchRecovery(launch);
+  useLaunchCleanup(launch);
   useReminderSync();
   // Keeps both queries observed, because a write removes every query that has no observer.
   useSettings();

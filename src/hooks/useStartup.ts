@@ -5,8 +5,10 @@ import { useEffect, useState } from 'react';
 
 import { FONT_ASSETS } from '@/constants/fontAssets';
 import type { AppDependencies } from '@/platform/appDependencies';
-import type { Launch } from '@/services/launchRecovery';
+import type { Launch } from '@/services/launchCleanup';
+import { recoverPendingPhotos } from '@/services/photos/photoImportService';
 import type { ServiceContext } from '@/services/serviceContext';
+import { showErrorToast } from '@/stores/toastStore';
 
 import { createQueryClient } from './createQueryClient';
 import { queryKeys } from './queryKeys';
@@ -52,6 +54,9 @@ async function openApp({ openDatabase, ...adapters }: AppDependencies): Promise<
   const launchTime = adapters.getCurrentTime();
   const { repositories, isNewDatabase } = await openDatabase();
   const context = { ...adapters, repositories };
+  // Before the first screen, so that a draft is never opened without its pending photo.
+  await recoverPendingPhotos(context).catch(showErrorToast);
+
   const queryClient = createQueryClient(context);
   queryClient.setQueryData(queryKeys.settings, await repositories.settings.getSettings());
   queryClient.setQueryData(queryKeys.filterCounts, await repositories.search.getFilterCounts());

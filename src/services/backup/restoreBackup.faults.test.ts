@@ -1,6 +1,6 @@
 import { StorageFullError } from '@/domain/errors';
 import { openSqliteDatabase } from '@/repositories/sqlite/openSqliteDatabase';
-import { runLaunchRecovery } from '@/services/launchRecovery';
+import { runLaunchCleanup } from '@/services/launchCleanup';
 import {
   createBackupBytes,
   createSqliteDevice,
@@ -104,7 +104,7 @@ async function killAndRelaunch(stepIndex: number) {
   await connection.executeScript('ROLLBACK').catch(() => {});
   const { repositories, isNewDatabase } = await openSqliteDatabase(connection);
   device.repositories = repositories;
-  await runLaunchRecovery(device, { launchTime: device.getCurrentTime(), isNewDatabase });
+  await runLaunchCleanup(device, { launchTime: device.getCurrentTime(), isNewDatabase });
   return device;
 }
 

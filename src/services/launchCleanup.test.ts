@@ -4,7 +4,7 @@ import { createFakeDevice } from '@test/fakes/fakeDevice';
 import { createEditDraft } from '@test/fixtures/drafts';
 import { createItemRecord, createPhoto } from '@test/fixtures/records';
 
-import { runLaunchRecovery } from './launchRecovery';
+import { runLaunchCleanup } from './launchCleanup';
 
 const photo = createPhoto();
 
@@ -15,7 +15,7 @@ async function createDeviceWithFile() {
 }
 
 async function listFilesAfterLaunch(device, launch = {}) {
-  await runLaunchRecovery(device, {
+  await runLaunchCleanup(device, {
     launchTime: device.getCurrentTime(),
     isNewDatabase: false,
     ...launch,
