@@ -1,3 +1,4 @@
+import { sortConservationEntries } from '@/domain/condition/conservation';
 import { formatDefectList } from '@/domain/condition/defects';
 import { formatGrade, GRADES } from '@/domain/condition/grades';
 import { formatTimestamp, type CalendarDate } from '@/domain/dates/calendar';
@@ -46,7 +47,9 @@ export function renderConditionReport(
     renderSection('Photographs', renderDefectPhotos(photos, imageUris)),
     renderSection(
       'Conservation',
-      conservationEntries.map((entry) => renderTreatment(entry, today)),
+      sortConservationEntries(conservationEntries, today).map((entry) =>
+        renderTreatment(entry, today),
+      ),
     ),
   ].filter(Boolean);
   if (!firstSection) return null;
