@@ -7,6 +7,7 @@ export const queryKeys = {
   drafts: ['drafts'],
   overview: ['overview'],
   reminderStatus: ['reminderStatus'],
+  notificationPermission: ['notificationPermission'],
   itemRecord: (itemId: string) => ['itemRecord', itemId] as const,
   itemSummaries: (query: ItemQuery) => ['itemSummaries', query] as const,
   matchCount: ({ filter, searchText }: ItemQuery) => ['matchCount', filter, searchText] as const,

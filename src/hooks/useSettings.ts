@@ -23,11 +23,14 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (changes: Partial<Settings>) => repositories.settings.updateSettings(changes),
-    onMutate: (changes) =>
+    onMutate(changes) {
+      // A read that is under way would replace the change with the older stored value.
+      queryClient.cancelQueries({ queryKey: queryKeys.settings });
       queryClient.setQueryData<Settings>(
         queryKeys.settings,
         (settings) => settings && { ...settings, ...changes },
-      ),
+      );
+    },
     onError: showErrorToast,
   }).mutate;
 }

@@ -1,12 +1,10 @@
-import { StackActions, useRoute, type Route } from '@react-navigation/native';
+import { useRoute } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { resetDashboardQuery } from '@/stores/dashboardStore';
 
-import { useAppNavigation } from './routes';
-
-type DashboardRoute = Route<'Dashboard', { reminderTapId: string } | undefined>;
+import { useAppNavigation, type ScreenProps } from './routes';
 
 /**
  * Opens the Incomplete filter when the user taps a reminder. Wraps the Dashboard, which is mounted
@@ -16,12 +14,12 @@ type DashboardRoute = Route<'Dashboard', { reminderTapId: string } | undefined>;
 export function ReminderTapHandler({ children }: { children: ReactNode }): ReactNode {
   const { reminderScheduler, generateId } = useServiceContext();
   const navigation = useAppNavigation();
-  const reminderTapId = useRoute<DashboardRoute>().params?.reminderTapId;
+  const reminderTapId = useRoute<ScreenProps<'Dashboard'>['route']>().params?.reminderTapId;
 
   useEffect(
     () =>
       reminderScheduler.subscribeToTaps(() =>
-        navigation.dispatch(StackActions.popTo('Dashboard', { reminderTapId: generateId() })),
+        navigation.popTo('Dashboard', { reminderTapId: generateId() }),
       ),
     [generateId, navigation, reminderScheduler],
   );

@@ -8,7 +8,8 @@ import type { RecordSection } from '@/domain/editor/editorDraft';
 import type { RequiredField } from '@/domain/records/completeness';
 
 export type RouteParams = {
-  Dashboard: undefined;
+  /** `reminderTapId` has a new value for each tap on a reminder. */
+  Dashboard: { reminderTapId: string } | undefined;
   ItemDetail: { itemId: string };
   /** Without `itemId`, the editor creates an item. */
   ItemEditor: { itemId?: string; section?: RecordSection; focusedField?: RequiredField };

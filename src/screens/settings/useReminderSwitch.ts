@@ -7,8 +7,6 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
-const PERMISSION_QUERY_KEY = [...queryKeys.reminderStatus, 'permission'];
-
 interface ReminderSwitch {
   /** Also true while the system prompt is open. */
   isOn: boolean;
@@ -31,7 +29,7 @@ export function useReminderSwitch(): ReminderSwitch {
 
   // The user can change the permission in system settings at any time.
   const { data: permission = 'granted', refetch: refetchPermission } = useQuery({
-    queryKey: PERMISSION_QUERY_KEY,
+    queryKey: queryKeys.notificationPermission,
     queryFn: () => reminderScheduler.getPermission(),
     staleTime: 0,
   });
@@ -39,7 +37,7 @@ export function useReminderSwitch(): ReminderSwitch {
 
   async function turnRemindersOn(): Promise<void> {
     const result = await reminderScheduler.requestPermission();
-    queryClient.setQueryData(PERMISSION_QUERY_KEY, result);
+    queryClient.setQueryData(queryKeys.notificationPermission, result);
     setIsRefused(result !== 'granted');
     updateSettings({ remindersOn: result === 'granted' });
   }
