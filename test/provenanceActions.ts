@@ -1,22 +1,23 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { format } from 'node:util';
 
-import { openItem, pressButton } from './userActions';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-/** Exceeds the default `updateCellsBatchingPeriod`, after which a FlatList renders again. */
-const LIST_BATCH_DELAY_MS = 60;
+import { flushUpdates, openItem, pressButton } from './userActions';
 
-/** react-native-draggable-flatlist calls the deprecated InteractionManager when its data changes. */
-export function suppressListDeprecationWarning() {
-  const printWarning = console.warn;
-  jest.spyOn(console, 'warn').mockImplementation((message, ...details) => {
-    if (!String(message).startsWith('InteractionManager has been deprecated')) {
-      printWarning(message, ...details);
-    }
-  });
-}
+/**
+ * Warnings from inside react-native-draggable-flatlist: it calls the deprecated InteractionManager,
+ * and two of its components render from their own timers, which can fire between `act` scopes.
+ */
+const DRAGGABLE_LIST_WARNING =
+  /^(InteractionManager has been deprecated|An update to (VirtualizedList|PlaceholderItem) )/;
 
-export async function flushListUpdates() {
-  await act(() => new Promise((resolve) => setTimeout(resolve, LIST_BATCH_DELAY_MS)));
+export function suppressDraggableListWarnings() {
+  for (const level of ['warn', 'error'] as const) {
+    const printMessage = console[level];
+    jest.spyOn(console, level).mockImplementation((...parts) => {
+      if (!DRAGGABLE_LIST_WARNING.test(format(...parts))) printMessage(...parts);
+    });
+  }
 }
 
 /** Opens the Provenance screen of the item `title` from the Dashboard. */
@@ -25,7 +26,6 @@ export async function openProvenance(title: string) {
   await pressButton('Provenance & References');
   await pressButton('Open Provenance');
   await screen.findByRole('button', { name: 'Add a source' });
-  await flushListUpdates();
 }
 
 export function listDisplayedSources() {
@@ -38,5 +38,5 @@ export function listDisplayedSources() {
 export async function moveEntry(source: string, actionName: 'moveUp' | 'moveDown') {
   const handle = screen.getByRole('button', { name: `Reorder ${source}` });
   fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName } });
-  await flushListUpdates();
+  await flushUpdates();
 }

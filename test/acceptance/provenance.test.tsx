@@ -15,17 +15,15 @@ import {
 } from '@test/fixtures/records';
 import { NodeSqlConnection } from '@test/nodeSqlConnection';
 import {
-  flushListUpdates,
   listDisplayedSources,
   moveEntry,
   openProvenance,
-  suppressListDeprecationWarning,
+  suppressDraggableListWarnings,
 } from '@test/provenanceActions';
 import { launchApp, renderApp } from '@test/renderApp';
 import { fillField, openItem, pressButton, pressControl } from '@test/userActions';
 
-beforeAll(suppressListDeprecationWarning);
-afterEach(flushListUpdates);
+beforeAll(suppressDraggableListWarnings);
 
 describe('acceptance check 9: reorder', () => {
   let databaseDirectory: string;

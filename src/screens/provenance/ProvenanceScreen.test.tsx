@@ -10,11 +10,10 @@ import {
   createProvenanceEntry,
 } from '@test/fixtures/records';
 import {
-  flushListUpdates,
   listDisplayedSources,
   moveEntry,
   openProvenance,
-  suppressListDeprecationWarning,
+  suppressDraggableListWarnings,
 } from '@test/provenanceActions';
 import { renderApp } from '@test/renderApp';
 import { fillField, flushUpdates, pressButton } from '@test/userActions';
@@ -33,8 +32,7 @@ const record = createItemRecord(
 
 let device: FakeDevice;
 
-beforeAll(suppressListDeprecationWarning);
-afterEach(flushListUpdates);
+beforeAll(suppressDraggableListWarnings);
 
 beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
