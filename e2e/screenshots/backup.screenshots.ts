@@ -94,3 +94,19 @@ test('full storage', async ({ app }) => {
   await app.findText(/device storage full/).waitFor();
   await app.captureScreen('restore-storage-full');
 });
+
+test('interrupted restore', async ({ app, page }) => {
+  const backup = await backUpSamples(app);
+  await app.restartApp();
+  await openFromSettings(app, 'Restore a backup');
+  await app.pickFiles('Choose a backup', backup);
+  await page.evaluate(() => {
+    window.preview.repositories.collection.replaceCollection = () => new Promise(() => {});
+  });
+  await app.pressButton(/^Restore \d+ items/);
+  await app.pressButton('Replace');
+  await app.findText(/^9\d% done/).waitFor();
+  await app.restartApp();
+  await app.findText('A restore was interrupted').waitFor();
+  await app.captureScreen('restore-interrupted');
+});

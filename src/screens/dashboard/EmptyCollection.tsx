@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { InterruptedRestoreNotice } from '@/components/backup/InterruptedRestoreNotice';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { BlankChart } from '@/components/ui/CompassRose';
@@ -16,6 +17,7 @@ export function EmptyCollection(): ReactNode {
   return (
     <ScrollPage>
       <Text variant="heading">0 items</Text>
+      <InterruptedRestoreNotice />
       <DraftNotices />
       <View className="mt-6 w-full max-w-[440px] self-center">
         <Card>

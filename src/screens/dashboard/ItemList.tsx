@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { InterruptedRestoreNotice } from '@/components/backup/InterruptedRestoreNotice';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { EmptyState, QueryFallback } from '@/components/ui/PageStates';
 import { Text } from '@/components/ui/Text';
@@ -53,6 +54,7 @@ export function ItemList({ counts }: { counts: FilterCounts }): ReactNode {
 
   const header = (
     <View className="gap-1 px-1.5">
+      <InterruptedRestoreNotice />
       <DraftNotices />
       <View>
         <FilterChips counts={counts} />
