@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
-const { defineConfig } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
@@ -95,6 +95,14 @@ module.exports = defineConfig([
   {
     rules: {
       'no-nested-ternary': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // The type checker reports the same faults, and these rules parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -1,13 +1,12 @@
 import '../src/global.css';
 import './browser/preview.css';
 
-import { registerRootComponent } from 'expo';
-import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
-
 import { App } from '@/App';
 import type { AppDependencies } from '@/platform/appDependencies';
 import { createDeviceDependencies } from '@/platform/createDeviceDependencies';
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { createBrowserDependencies } from './browser/createBrowserDependencies';
 import { readPhoneAsset, seedSamples } from './seedSamples';

@@ -1,9 +1,8 @@
-import { Asset } from 'expo-asset';
-import { File } from 'expo-file-system';
-
 import { DEFAULT_SETTINGS } from '@/domain/records/defaultSettings';
 import type { PhotoStorage } from '@/platform/photos/photoStorage';
 import type { Repositories } from '@/repositories/repositories';
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
 
 import { SAMPLE_CITATIONS, SAMPLE_RECORDS } from './samples/sampleCollection';
 import { SAMPLE_IMAGES } from './samples/sampleImages';

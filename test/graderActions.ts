@@ -1,5 +1,5 @@
-import { createItemRecord } from './fixtures/records';
 import type { FakeDevice } from './fakes/fakeDevice';
+import { createItemRecord } from './fixtures/records';
 import { renderApp } from './renderApp';
 import { openItem, pressButton, pressControl } from './userActions';
 

@@ -1,8 +1,8 @@
-import { chromium, type Page } from '@playwright/test';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { findChromiumPath } from '../../e2e/findChromiumPath';
+import { chromium, type Page } from '@playwright/test';
+
 import { SVG_DEFINITIONS } from './paper';
 import { drawPortolanBack, drawPortolanFront } from './portolanSheets';
 import {
@@ -16,6 +16,7 @@ import {
 } from './regionalSheets';
 import { type Box, INK, SHEET_HEIGHT, SHEET_WIDTH } from './svg';
 import { drawArctic, drawDoubleHemisphere, drawOvalWorld } from './worldSheets';
+import { findChromiumPath } from '../../e2e/findChromiumPath';
 
 interface ImageDefinition {
   name: string;

@@ -1,8 +1,7 @@
-import { useState, type CSSProperties, type ReactNode } from 'react';
-import { View } from 'react-native';
-
 import { formatTimeOfDay, parseTimeOfDay } from '@/domain/reminders/timeOfDay';
 import type { TimePickerProps } from '@/platform/reminders/timePicker';
+import { useState, type CSSProperties, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 /** The input is invisible. It only anchors the browser's picker to the app's button. */
 const INPUT_STYLE: CSSProperties = {

@@ -1,7 +1,6 @@
-import { getDocumentAsync } from 'expo-document-picker';
-
 import { StorageFullError } from '@/domain/errors';
 import type { ExportFile, FileExchange } from '@/platform/files/fileExchange';
+import { getDocumentAsync } from 'expo-document-picker';
 
 import { getScenario } from './scenario';
 

@@ -1,6 +1,5 @@
-import { createStore, del, entries, set } from 'idb-keyval';
-
 import type { PhotoStorage } from '@/platform/photos/photoStorage';
+import { createStore, del, entries, set } from 'idb-keyval';
 
 import { fetchBytes } from './fetchBytes';
 

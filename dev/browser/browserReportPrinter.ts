@@ -1,8 +1,7 @@
-import { Asset } from 'expo-asset';
-
 import { FONT_ASSETS } from '@/constants/fontAssets';
 import { StorageFullError } from '@/domain/errors';
 import type { ReportPrinter } from '@/platform/printing/reportPrinter';
+import { Asset } from 'expo-asset';
 
 import { fetchBytes } from './fetchBytes';
 import { getScenario } from './scenario';

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { TaskCancelledError } from '@/services/backup/progressTracker';
-import type { TaskOptions } from '@/services/spreadsheet/timeSlicing';
+import type { TaskOptions } from '@/services/timeSlicing';
 
 type TaskState<Result> =
   | { status: 'idle' }

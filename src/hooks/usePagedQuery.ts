@@ -7,7 +7,7 @@ import {
 
 import type { Page } from '@/domain/search/itemQuery';
 
-const PAGE_SIZE = 30;
+const PAGE_SIZE = 20;
 
 export interface PagedQuery<Row> {
   /** Undefined until the first page loads. After a change of key, the previous rows stay until then. */

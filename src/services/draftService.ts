@@ -1,7 +1,7 @@
 import { detachCitation, getCitationIds } from '@/domain/citations/citationReferences';
-import type { EditorDraft } from '@/domain/editor/editorDraft';
 import { addLegendLanguages, createDraft } from '@/domain/editor/draftUpdates';
 import { hasDraftChanges } from '@/domain/editor/draftValidation';
+import type { EditorDraft } from '@/domain/editor/editorDraft';
 import { ItemNotFoundError } from '@/domain/errors';
 import { createEmptyRecord } from '@/domain/records/createItemRecord';
 import { mergeRecordEdits } from '@/domain/records/mergeRecordEdits';

@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { StorageFullError } from '@/domain/errors';
-import { yieldToEventLoop } from '@/services/spreadsheet/timeSlicing';
 import { createSampleArchive } from '@test/backup/createSampleArchive';
 import type { FakeDevice } from '@test/fakes/fakeDevice';
 import { createItemRecord, createPhoto } from '@test/fixtures/records';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
+
+import { yieldToEventLoop } from '@/services/spreadsheet/timeSlicing';
 
 const MAX_TASK_TICKS = 10;
 

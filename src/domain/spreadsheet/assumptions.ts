@@ -37,22 +37,16 @@ function createTitleColumnWarning({ table, mapping }: ImportSetup): ImportWarnin
 
 /**
  * Returns a warning for each default that the import screen shows as a question. They are for a
- * caller that cannot ask.
+ * caller that cannot ask. Height before width is the convention of the trade, and needs none.
  */
 export function listAssumptions(
   proposal: ProposedImport,
   defaultCurrency: string,
 ): ImportWarning[] {
-  const { dimensionOrder, currency } = proposal.plan.ambiguousCells;
+  const { currency } = proposal.plan.ambiguousCells;
   return [
     ...listWorksheetWarnings(proposal),
     createTitleColumnWarning(proposal.setup),
-    dimensionOrder &&
-      createWarning(dimensionOrder, {
-        code: 'assumedDimensionOrder',
-        cause: 'doesn’t say which side is the height',
-        outcome: 'This and every such size is read as height × width.',
-      }),
     currency &&
       createWarning(currency, {
         code: 'assumedCurrency',

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { formatGrade } from '@/domain/condition/grades';
 import { formatItemDate } from '@/domain/dates/itemDate';
 import { formatAmount } from '@/domain/money/money';
-import { formatGrade } from '@/domain/condition/grades';
 import { formatEra } from '@/domain/records/itemLabels';
 import type { ItemRecord } from '@/domain/records/types';
 

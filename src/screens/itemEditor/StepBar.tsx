@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { SECTION_HEADINGS } from '@/components/record/sectionHeadings';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { usePageInsets } from '@/components/ui/usePageInsets';
 import { RECORD_SECTIONS, type RecordSection } from '@/domain/editor/editorDraft';
 
+const MIN_FULL_TITLE_WIDTH = 360;
+
 interface StepBarProps {
   currentSection: RecordSection;
   onSelect: (section: RecordSection) => void;
@@ -15,6 +17,8 @@ interface StepBarProps {
 
 export function StepBar({ currentSection, onSelect }: StepBarProps): ReactNode {
   const { paddingHorizontal } = usePageInsets();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
+  const { title, shortTitle } = SECTION_HEADINGS[currentSection];
   const stepNumber = RECORD_SECTIONS.indexOf(currentSection) + 1;
   return (
     <View style={{ paddingHorizontal }} className="gap-1 pb-1 pt-3">
@@ -26,7 +30,7 @@ export function StepBar({ currentSection, onSelect }: StepBarProps): ReactNode {
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           className="shrink"
         >
-          {SECTION_HEADINGS[currentSection].title}
+          {isNarrow ? shortTitle : title}
         </Text>
         <Text
           variant="secondary"

@@ -17,7 +17,7 @@ import { getFileNames } from '@/domain/photos/photoFiles';
 import type { Collection } from '@/domain/records/types';
 import type { ExportFile } from '@/platform/files/fileExchange';
 import { getToday, type ServiceContext } from '@/services/serviceContext';
-import type { TaskOptions } from '@/services/spreadsheet/timeSlicing';
+import type { TaskOptions } from '@/services/timeSlicing';
 
 import { createProgressTracker, type ProgressTracker } from './progressTracker';
 import { createZipWriter, type ZipWriter } from './zipWriter';

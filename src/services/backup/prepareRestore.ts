@@ -1,7 +1,7 @@
 import { getRestoreImpact, type RestoreImpact } from '@/domain/backup/restoreImpact';
 import type { PickedFile } from '@/platform/files/fileExchange';
 import type { ServiceContext } from '@/services/serviceContext';
-import type { TaskOptions } from '@/services/spreadsheet/timeSlicing';
+import type { TaskOptions } from '@/services/timeSlicing';
 
 import { assertNotCancelled } from './progressTracker';
 import { verifyBackup, type VerifiedBackup } from './verifyBackup';

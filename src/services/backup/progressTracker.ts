@@ -1,4 +1,4 @@
-import { yieldToEventLoop, type TaskOptions } from '@/services/spreadsheet/timeSlicing';
+import { yieldToEventLoop, type TaskOptions } from '@/services/timeSlicing';
 
 export class TaskCancelledError extends Error {
   constructor() {

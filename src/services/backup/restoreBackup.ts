@@ -2,7 +2,7 @@ import { createFileNames } from '@/domain/photos/photoFiles';
 import type { ItemRecord, Photo } from '@/domain/records/types';
 import { deleteUnreferencedFiles } from '@/services/photos/photoCleanup';
 import type { ServiceContext } from '@/services/serviceContext';
-import type { TaskOptions } from '@/services/spreadsheet/timeSlicing';
+import type { TaskOptions } from '@/services/timeSlicing';
 
 import type { BackupArchive } from './backupArchive';
 import { createProgressTracker, type ProgressTracker } from './progressTracker';

@@ -11,7 +11,7 @@ import { getFileNames } from '@/domain/photos/photoFiles';
 import { settingsSchema } from '@/domain/records/schemas';
 import type { Collection, ItemRecord } from '@/domain/records/types';
 import type { PickedFile } from '@/platform/files/fileExchange';
-import type { TaskOptions } from '@/services/spreadsheet/timeSlicing';
+import type { TaskOptions } from '@/services/timeSlicing';
 
 import { openBackupArchive, type BackupArchive } from './backupArchive';
 import { createProgressTracker, type ProgressTracker } from './progressTracker';

@@ -3,8 +3,7 @@ import { formatIsoDate } from '@/domain/dates/calendar';
 import { formatCsvHeader, formatCsvRow } from '@/domain/spreadsheet/exportCsv';
 import type { ExportFile } from '@/platform/files/fileExchange';
 import { getToday, type ServiceContext } from '@/services/serviceContext';
-
-import { yieldToEventLoop } from './timeSlicing';
+import { yieldToEventLoop } from '@/services/timeSlicing';
 
 const RECORDS_PER_BATCH = 250;
 

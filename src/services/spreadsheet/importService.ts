@@ -5,9 +5,9 @@ import { assertFileSize } from '@/domain/spreadsheet/rejections';
 import type { Table } from '@/domain/spreadsheet/table';
 import type { ProgressListener } from '@/repositories/repositories';
 import type { ServiceContext } from '@/services/serviceContext';
+import { forEachInTimeSlices, yieldToEventLoop } from '@/services/timeSlicing';
 
 import { readTables } from './readTables';
-import { forEachInTimeSlices, yieldToEventLoop } from './timeSlicing';
 
 export interface Spreadsheet {
   fileName: string;

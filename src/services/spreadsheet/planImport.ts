@@ -12,9 +12,9 @@ import {
 import { createRejection } from '@/domain/spreadsheet/rejections';
 import type { ImportDefaults } from '@/domain/spreadsheet/rowReader';
 import { getToday, type ServiceContext } from '@/services/serviceContext';
+import { forEachInTimeSlices, type TaskOptions } from '@/services/timeSlicing';
 
 import { readTables } from './readTables';
-import { forEachInTimeSlices, type TaskOptions } from './timeSlicing';
 
 const NO_EXISTING_KEYS: ExistingKeys = { itemIds: new Set(), rowHashes: new Set() };
 

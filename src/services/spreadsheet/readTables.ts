@@ -6,10 +6,10 @@ import {
   MAX_ROW_COUNT,
 } from '@/domain/spreadsheet/rejections';
 import { buildTable, type Row, type Table, type Worksheet } from '@/domain/spreadsheet/table';
+import { forEachInTimeSlices, type TaskOptions } from '@/services/timeSlicing';
 
 import { readDelimitedText } from './readDelimitedText';
 import { readWorkbook } from './readWorkbook';
-import { forEachInTimeSlices, type TaskOptions } from './timeSlicing';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** The container of an .xls workbook and of an encrypted .xlsx workbook. */

@@ -9,8 +9,7 @@ import {
   MAX_UNPACKED_BYTES,
 } from '@/domain/spreadsheet/rejections';
 import { HEADER_SEARCH_ROW_COUNT, type Worksheet } from '@/domain/spreadsheet/table';
-
-import { yieldToEventLoop } from './timeSlicing';
+import { yieldToEventLoop } from '@/services/timeSlicing';
 
 const XML_ENTRY_NAME = /\.(?:xml|rels)$/;
 /** A cell with content from column AAA or from row 10,000 on. Captures its column and row. */
