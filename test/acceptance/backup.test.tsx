@@ -7,7 +7,7 @@ import { createItemRecord, createPhoto } from '@test/fixtures/records';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
-import { yieldToEventLoop } from '@/services/spreadsheet/timeSlicing';
+import { yieldToEventLoop } from '@/services/timeSlicing';
 
 const MAX_TASK_TICKS = 10;
 
