@@ -4,7 +4,9 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 
 import { FONT_ASSETS } from '@/constants/fontAssets';
+import type { ItemQuery } from '@/domain/search/itemQuery';
 import type { AppDependencies } from '@/platform/appDependencies';
+import type { Repositories } from '@/repositories/repositories';
 import type { Launch } from '@/services/launchCleanup';
 import { recoverPendingPhotos } from '@/services/photos/photoImportService';
 import type { ServiceContext } from '@/services/serviceContext';
@@ -12,6 +14,7 @@ import { showErrorToast } from '@/stores/toastStore';
 
 import { createQueryClient } from './createQueryClient';
 import { queryKeys } from './queryKeys';
+import { preloadFirstPage } from './usePagedQuery';
 
 export interface StartedApp {
   context: ServiceContext;
@@ -58,7 +61,22 @@ async function openApp({ openDatabase, ...adapters }: AppDependencies): Promise<
   await recoverPendingPhotos(context).catch(showErrorToast);
 
   const queryClient = createQueryClient(context);
-  queryClient.setQueryData(queryKeys.settings, await repositories.settings.getSettings());
-  queryClient.setQueryData(queryKeys.filterCounts, await repositories.search.getFilterCounts());
+  await preloadDashboard(queryClient, repositories);
   return { context, queryClient, launch: { launchTime, isNewDatabase } };
+}
+
+/** Reads what the Dashboard shows, so that its first render is complete. */
+async function preloadDashboard(
+  queryClient: QueryClient,
+  repositories: Repositories,
+): Promise<void> {
+  const { search, drafts } = repositories;
+  const settings = await repositories.settings.getSettings();
+  const query: ItemQuery = { filter: 'all', searchText: '', sort: settings.dashboardSort };
+  queryClient.setQueryData(queryKeys.settings, settings);
+  queryClient.setQueryData(queryKeys.filterCounts, await search.getFilterCounts());
+  queryClient.setQueryData(queryKeys.drafts, await drafts.listDrafts());
+  await preloadFirstPage(queryClient, queryKeys.itemSummaries(query), (page) =>
+    search.listSummaries(query, page),
+  );
 }

@@ -59,7 +59,7 @@ function DashboardContent(): ReactNode {
   return (
     <>
       <DashboardSearch />
-      <ItemList counts={countsQuery.data} />
+      <ItemList />
       <FloatingAddButton
         label="Add a sheet"
         onPress={() => navigation.navigate('ItemEditor', {})}

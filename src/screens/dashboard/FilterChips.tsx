@@ -1,15 +1,11 @@
-import { memo, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { formatCentury } from '@/domain/dates/century';
 import { getFilterCount, type FilterCounts, type ItemFilter } from '@/domain/search/itemQuery';
 import { setDashboardFilter, useDashboardStore } from '@/stores/dashboardStore';
 
-export const FilterChips = memo(function FilterChips({
-  counts,
-}: {
-  counts: FilterCounts;
-}): ReactNode {
+export function FilterChips({ counts }: { counts: FilterCounts }): ReactNode {
   const selectedFilter = useDashboardStore((state) => state.filter);
   const isSelectedCenturyGone =
     typeof selectedFilter === 'number' && getFilterCount(counts, selectedFilter) === 0;
@@ -43,4 +39,4 @@ export const FilterChips = memo(function FilterChips({
       ))}
     </ChipGroup>
   );
-});
+}

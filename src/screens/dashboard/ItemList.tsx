@@ -1,34 +1,56 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactNode, type Ref } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { InterruptedRestoreNotice } from '@/components/backup/InterruptedRestoreNotice';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { EmptyState, QueryFallback } from '@/components/ui/PageStates';
-import { Text } from '@/components/ui/Text';
 import { usePageInsets } from '@/components/ui/usePageInsets';
 import { CARD_GAP } from '@/constants/theme';
-import type { FilterCounts } from '@/domain/search/itemQuery';
 import type { ItemSummary } from '@/domain/search/itemSummary';
-import { useToggleFavorite } from '@/hooks/useItems';
+import { useOpenItem, useToggleFavorite } from '@/hooks/useItems';
+import { useItemSummaries } from '@/hooks/useItemSearch';
 import { useSettings } from '@/hooks/useSettings';
-import { useAppNavigation } from '@/navigation/routes';
 import { resetDashboardQuery } from '@/stores/dashboardStore';
 
-import { DraftNotices } from './DraftNotices';
-import { FilterChips } from './FilterChips';
 import { ItemCard } from './ItemCard';
-import { ListControls } from './ListControls';
-import { useDashboardItems } from './useDashboardItems';
+import { ListHeader } from './ListHeader';
+import { useDashboardQuery } from './useDashboardQuery';
 
 const MIN_GALLERY_COLUMN_COUNT = 2;
 const MIN_GALLERY_CARD_WIDTH = 200;
+/** Each keystroke renders the cards within this distance of the screen too. */
+const DRAW_DISTANCE = 180;
 
-export function ItemList({ counts }: { counts: FilterCounts }): ReactNode {
-  const navigation = useAppNavigation();
+export function ItemList(): ReactNode {
+  const query = useDashboardQuery();
+  const summaries = useItemSummaries(query);
+  const listRef = useRef<FlashListRef<ItemSummary>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query.filter, query.searchText, query.sort]);
+
+  if (!summaries.rows) return <QueryFallback query={summaries} />;
+  return (
+    <CardList listRef={listRef} summaries={summaries.rows} onEndReached={summaries.loadNextPage} />
+  );
+}
+
+interface CardListProps {
+  listRef: Ref<FlashListRef<ItemSummary>>;
+  summaries: ItemSummary[];
+  onEndReached: () => void;
+}
+
+/** Memoized, so that a keystroke renders the list once: when its results arrive. */
+const CardList = memo(function CardList({
+  listRef,
+  summaries,
+  onEndReached,
+}: CardListProps): ReactNode {
+  const openItem = useOpenItem();
   const toggleFavorite = useToggleFavorite();
   const layout = useSettings().dashboardLayout;
-  const { query, summaries, countLabel } = useDashboardItems(counts);
   const { paddingHorizontal, paddingBottom } = usePageInsets({ hasFloatingButton: true });
   const contentWidth = useWindowDimensions().width - 2 * paddingHorizontal;
   const galleryColumnCount = Math.max(
@@ -36,15 +58,6 @@ export function ItemList({ counts }: { counts: FilterCounts }): ReactNode {
     Math.floor(contentWidth / MIN_GALLERY_CARD_WIDTH),
   );
 
-  const listRef = useRef<FlashListRef<ItemSummary>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop({ animated: false });
-  }, [query.filter, query.searchText, query.sort]);
-
-  const openItem = useCallback(
-    (itemId: string) => navigation.navigate('ItemDetail', { itemId }),
-    [navigation],
-  );
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<ItemSummary>) => (
       <ItemCard {...item} layout={layout} onOpen={openItem} onToggleFavorite={toggleFavorite} />
@@ -52,22 +65,29 @@ export function ItemList({ counts }: { counts: FilterCounts }): ReactNode {
     [layout, openItem, toggleFavorite],
   );
 
-  const header = (
-    <View className="gap-1 px-1.5">
-      <InterruptedRestoreNotice />
-      <DraftNotices />
-      <View>
-        <FilterChips counts={counts} />
-        <View className="flex-row flex-wrap items-center justify-between">
-          <Text aria-live="polite" variant="heading">
-            {countLabel}
-          </Text>
-          <ListControls />
-        </View>
-      </View>
-    </View>
+  // No keyExtractor: with one, FlashList 2.0 draws some cards twice after the results change.
+  return (
+    <FlashList
+      ref={listRef}
+      key={layout}
+      data={summaries}
+      renderItem={renderItem}
+      numColumns={layout === 'list' ? 1 : galleryColumnCount}
+      drawDistance={DRAW_DISTANCE}
+      ListHeaderComponent={ListHeader}
+      ListEmptyComponent={NoMatches}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ paddingHorizontal: paddingHorizontal - CARD_GAP / 2, paddingBottom }}
+    />
   );
-  const noMatches = (
+});
+
+function NoMatches(): ReactNode {
+  return (
     <View className="px-1.5">
       <EmptyState
         icon="search-outline"
@@ -78,27 +98,4 @@ export function ItemList({ counts }: { counts: FilterCounts }): ReactNode {
       </EmptyState>
     </View>
   );
-
-  return (
-    <FlashList
-      ref={listRef}
-      key={layout}
-      data={summaries.rows}
-      renderItem={renderItem}
-      keyExtractor={getItemId}
-      numColumns={layout === 'list' ? 1 : galleryColumnCount}
-      ListHeaderComponent={header}
-      ListEmptyComponent={summaries.rows ? noMatches : <QueryFallback query={summaries} />}
-      onEndReached={summaries.loadNextPage}
-      onEndReachedThreshold={1.5}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ paddingHorizontal: paddingHorizontal - CARD_GAP / 2, paddingBottom }}
-    />
-  );
-}
-
-function getItemId(summary: ItemSummary): string {
-  return summary.itemId;
 }

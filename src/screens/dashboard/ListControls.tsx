@@ -1,4 +1,4 @@
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -19,7 +19,7 @@ const SORT_LABELS: Record<ItemSort, string> = {
 const SORT_OPTIONS = buildOptions(ITEM_SORTS, (sort) => SORT_LABELS[sort]);
 
 /** The sort and layout buttons. Both choices are stored in the settings. */
-export const ListControls = memo(function ListControls(): ReactNode {
+export function ListControls(): ReactNode {
   const { dashboardSort, dashboardLayout } = useSettings();
   const updateSettings = useUpdateSettings();
   const [isChoosingSort, setIsChoosingSort] = useState(false);
@@ -59,4 +59,4 @@ export const ListControls = memo(function ListControls(): ReactNode {
       )}
     </View>
   );
-});
+}
