@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { resetDashboardQuery } from '@/stores/dashboardStore';
+import { useDialogStore } from '@/stores/dialogStore';
 
 import { useAppNavigation, type ScreenProps } from './routes';
 
@@ -18,9 +19,11 @@ export function ReminderTapHandler({ children }: { children: ReactNode }): React
 
   useEffect(
     () =>
-      reminderScheduler.subscribeToTaps(() =>
-        navigation.popTo('Dashboard', { reminderTapId: generateId() }),
-      ),
+      reminderScheduler.subscribeToTaps(() => {
+        // iOS cannot close nested overlays in one update: the outer one would stay and block the app.
+        if (countOpenOverlays() > 1) return;
+        navigation.popTo('Dashboard', { reminderTapId: generateId() });
+      }),
     [generateId, navigation, reminderScheduler],
   );
 
@@ -29,4 +32,9 @@ export function ReminderTapHandler({ children }: { children: ReactNode }): React
   }, [reminderTapId]);
 
   return children;
+}
+
+/** The app root and each overlay register one dialog host. */
+function countOpenOverlays(): number {
+  return useDialogStore.getState().hostIds.length - 1;
 }

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -14,6 +14,7 @@ import { useReduceMotion } from '@/hooks/useReduceMotion';
 
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ENTRY_OFFSET = 48;
@@ -52,24 +53,14 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
         <Animated.View
           style={[{ flexShrink: 1, width: '100%', maxWidth: 560, alignSelf: 'center' }, entryStyle]}
         >
-          <View
-            style={{ paddingBottom: bottom }}
-            onAccessibilityEscape={onClose}
-            className="shrink rounded-t-3xl bg-surface"
-          >
+          <View style={{ paddingBottom: bottom }} className="shrink rounded-t-3xl bg-surface">
             <View className="flex-row items-center pl-5 pr-2 pt-2.5">
               <Text role="heading" variant="screenTitle" color="heading" className="flex-1">
                 {title}
               </Text>
               <IconButton icon="close" label="Close" onPress={onClose} />
             </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              className="grow-0"
-              contentContainerClassName="gap-3 px-5 pb-4 pt-1"
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
             {!!footer && <View className="gap-3 px-5 pb-3 pt-1">{footer}</View>}
           </View>
         </Animated.View>

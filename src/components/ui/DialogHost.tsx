@@ -2,6 +2,7 @@ import { useEffect, useId, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, ScrollView, View } from 'react-native';
 
 import { SHADOWS } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import {
   answerConfirmation,
   registerDialogHost,
@@ -37,6 +38,8 @@ export function DialogHost({ children }: { children: ReactNode }): ReactNode {
 
 function ConfirmationDialog({ confirmation }: { confirmation: Confirmation }): ReactNode {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', isDestructive } = confirmation;
+  // A screen reader announces a new window, but not a new view.
+  useAnnouncement(`${title} ${message}`);
 
   useEffect(() => {
     Keyboard.dismiss();

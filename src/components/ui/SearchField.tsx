@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { COLORS } from '@/constants/theme';
-
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MAX_FONT_SCALE } from './Text';
+import { TEXT_INPUT_APPEARANCE } from './textInputAppearance';
 
 const MAX_QUERY_LENGTH = 300;
 
@@ -26,13 +24,11 @@ export function SearchField({ placeholder, value, onChangeText }: SearchFieldPro
         value={value}
         onChangeText={onChangeText}
         placeholder={placeholder}
-        placeholderTextColor={COLORS.muted}
-        cursorColor={COLORS.primary}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...TEXT_INPUT_APPEARANCE}
         className="min-h-[46px] min-w-0 flex-1 p-0 font-serif text-[17px] text-text"
       />
       {value !== '' && (

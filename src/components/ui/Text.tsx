@@ -51,6 +51,8 @@ export function Text({ variant = 'body', color, className = '', ...props }: Text
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // React Native maps `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       className={`${VARIANT_CLASSES[variant]} ${colorClass} ${className}`}
       {...props}
     />

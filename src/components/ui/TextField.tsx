@@ -1,11 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useContext, useRef, useState, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
-import { COLORS } from '@/constants/theme';
-
+import { useAutoFocus } from './autoFocus';
 import { useErrorFocus } from './errorFocus';
 import { Field, type FieldMessageProps } from './Field';
-import { MAX_FONT_SCALE } from './Text';
+import { TrackInputContext } from './SheetScrollView';
+import { TEXT_INPUT_APPEARANCE } from './textInputAppearance';
+
+const FOCUS_MOVE_TIMEOUT_MS = 250;
 
 const KEYBOARD_PROPS = {
   /** Notes and descriptions. */
@@ -13,7 +16,7 @@ const KEYBOARD_PROPS = {
   /** Titles and transcriptions, whose old spellings autocorrect would replace. */
   title: { autoCapitalize: 'sentences', autoCorrect: false, spellCheck: false },
   name: { autoCapitalize: 'words', autoCorrect: false, spellCheck: false },
-  /** Dates, lengths, prices and catalogue numbers: digits first, with letters in reach. */
+  /** Dates, lengths, prices and catalogue numbers: on iOS, digits first with letters in reach. */
   notation: {
     autoCapitalize: 'none',
     autoCorrect: false,
@@ -43,6 +46,7 @@ export interface TextFieldProps extends FieldMessageProps {
   isInvalid?: boolean;
   autoFocus?: boolean;
   onFocusChange?: (isFocused: boolean) => void;
+  /** Replaces the default of the return key, which is to focus the next field. */
   onSubmit?: () => void;
 }
 
@@ -66,11 +70,24 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const isMultiline = size !== 'line';
+  const trackInput = useContext(TrackInputContext);
+  const hasNativeAutoFocus = useAutoFocus(inputRef, autoFocus);
   useErrorFocus(inputRef, isInvalid);
 
   function handleFocusChange(hasFocus: boolean): void {
     setIsFocused(hasFocus);
+    trackInput?.(hasFocus ? inputRef.current : null);
     onFocusChange?.(hasFocus);
+  }
+
+  function handleLayout(): void {
+    if (isFocused) trackInput?.(inputRef.current);
+  }
+
+  /** `setFocusTo` reports no result. `blur` acts only if the focus stayed, in the last field. */
+  function focusNextField(): void {
+    KeyboardController.setFocusTo('next');
+    setTimeout(() => inputRef.current?.blur(), FOCUS_MOVE_TIMEOUT_MS);
   }
 
   return (
@@ -89,21 +106,26 @@ export function TextField({
         onChangeText={onChangeText}
         onFocus={() => handleFocusChange(true)}
         onBlur={() => handleFocusChange(false)}
-        onSubmitEditing={() => onSubmit?.()}
+        onLayout={handleLayout}
+        onSubmitEditing={onSubmit ?? focusNextField}
         placeholder={placeholder}
-        placeholderTextColor={COLORS.muted}
-        cursorColor={COLORS.primary}
-        autoFocus={autoFocus}
+        autoFocus={hasNativeAutoFocus}
         autoComplete="off"
         multiline={isMultiline}
-        returnKeyType={isMultiline ? 'default' : 'done'}
         textAlignVertical={isMultiline ? 'top' : 'center'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        {...TEXT_INPUT_APPEARANCE}
+        {...getReturnKeyProps(isMultiline, onSubmit !== undefined)}
         {...KEYBOARD_PROPS[kind]}
         className={`rounded-input font-serif text-[17px] text-text ${SIZE_CLASSES[size]} ${getFrameClasses(isInvalid, isFocused)}`}
       />
     </Field>
   );
+}
+
+function getReturnKeyProps(isMultiline: boolean, hasSubmitHandler: boolean): TextInputProps {
+  if (isMultiline) return { returnKeyType: 'default' };
+  if (hasSubmitHandler) return { returnKeyType: 'done' };
+  return { returnKeyType: 'next', submitBehavior: 'submit' };
 }
 
 /** The padding offsets the border width, so that the text stays in position. */

@@ -1,5 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { SHADOWS } from '@/constants/theme';
 import { hideToast, useToastStore } from '@/stores/toastStore';
@@ -22,9 +23,11 @@ export function Toast(): ReactNode {
   if (!errorMessage) return null;
   return (
     <View style={insets} className="pointer-events-none absolute inset-x-0 bottom-0">
-      <View style={SHADOWS.floating} className="rounded-input">
-        <ErrorNotice message={errorMessage} />
-      </View>
+      <KeyboardStickyView>
+        <View style={SHADOWS.floating} className="rounded-input">
+          <ErrorNotice message={errorMessage} />
+        </View>
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { UnreadableImageError } from '@/domain/errors';
 
 import { createExpoImageEncoder } from './expoImageEncoder';
 
-jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/fakeExpoFileSystem'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },

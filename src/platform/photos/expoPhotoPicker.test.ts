@@ -1,11 +1,10 @@
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 
 import { PermissionDeniedError } from '@/domain/errors';
-import { fileSystemState, resetFileSystem } from '@test/fakes/fakeExpoFileSystem';
 
 import { createExpoPhotoPicker } from './expoPhotoPicker';
 
-jest.mock('expo-file-system', () => jest.requireActual('@test/fakes/fakeExpoFileSystem'));
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -20,8 +19,6 @@ const PICKER_RESULT = {
   assets: [{ uri: 'file:///cache/a.jpg', fileName: 'a.jpg' }],
 };
 const PICKED_IMAGE = { uri: 'file:///cache/a.jpg', name: 'a.jpg' };
-
-beforeEach(resetFileSystem);
 
 it('returns the photo from the camera once permission is granted', async () => {
   nativePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
@@ -61,18 +58,19 @@ it('returns the photo that was taken while the process was killed', async () => 
 });
 
 it('deletes its copy in the cache directory', () => {
-  fileSystemState.bytesByUri.set(PICKED_IMAGE.uri, Uint8Array.of(1));
+  const copy = new File(Paths.cache, 'a.jpg');
+  copy.create();
 
-  picker.deleteTemporaryCopy(PICKED_IMAGE);
+  picker.deleteTemporaryCopy({ uri: copy.uri, name: 'a.jpg' });
 
-  expect(fileSystemState.bytesByUri.size).toBe(0);
+  expect(copy.exists).toBe(false);
 });
 
 it('never deletes an original outside the cache directory', () => {
-  const originalUri = 'file:///storage/DCIM/a.jpg';
-  fileSystemState.bytesByUri.set(originalUri, Uint8Array.of(1));
+  const original = new File(Paths.document, 'a.jpg');
+  original.create();
 
-  picker.deleteTemporaryCopy({ uri: originalUri, name: 'a.jpg' });
+  picker.deleteTemporaryCopy({ uri: original.uri, name: 'a.jpg' });
 
-  expect(fileSystemState.bytesByUri.has(originalUri)).toBe(true);
+  expect(original.exists).toBe(true);
 });

@@ -1,29 +1,14 @@
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 
 import { StorageFullError } from '@/domain/errors';
 import { PAGE_MARGINS } from '@/domain/reports/paper';
-import { fileSystemState, resetFileSystem } from '@test/fakes/fakeExpoFileSystem';
 
 import { createExpoReportPrinter } from './expoReportPrinter';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-file-system', () => {
-  const fake = jest.requireActual('@test/fakes/fakeExpoFileSystem');
-  class File extends fake.File {
-    async base64() {
-      return Buffer.from(this.bytesSync()).toString('base64');
-    }
-  }
-  class Directory extends fake.Directory {
-    delete() {
-      for (const name of this.info().files) new File(this, name).delete();
-    }
-  }
-  return { ...fake, File, Directory };
-});
 
-const PRINTED_URI = 'file:///cache/Print/output.pdf';
 const JOB = {
   html: '<p>Islandia</p>',
   paperSize: { width: 595, height: 842 },
@@ -32,12 +17,14 @@ const JOB = {
 const printer = createExpoReportPrinter();
 
 beforeEach(() => {
-  resetFileSystem();
   jest.mocked(printToFileAsync).mockImplementation(async () => {
-    fileSystemState.bytesByUri.set(PRINTED_URI, Uint8Array.of(1, 2, 3));
-    return { uri: PRINTED_URI, numberOfPages: 1 };
+    const printedFile = new File(Paths.cache, 'output.pdf');
+    printedFile.write(Uint8Array.of(1, 2, 3));
+    return { uri: printedFile.uri, numberOfPages: 1 };
   });
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 describe('printToFile', () => {
   it('passes the paper size, the iOS margins and a fixed Android text zoom', async () => {
@@ -62,15 +49,16 @@ describe('printToFile', () => {
   });
 
   it('keeps only the file of the latest job', async () => {
-    await printer.printToFile(JOB);
+    const earlierReport = await printer.printToFile(JOB);
 
-    const { uri } = await printer.printToFile(JOB);
+    const latestReport = await printer.printToFile(JOB);
 
-    expect([...fileSystemState.bytesByUri.keys()]).toEqual([uri]);
+    expect(new File(earlierReport.uri).exists).toBe(false);
+    expect(new File(latestReport.uri).exists).toBe(true);
   });
 
   it('rejects with StorageFullError when printing fails on a full disk', async () => {
-    fileSystemState.availableDiskSpace = 0;
+    jest.spyOn(Paths, 'availableDiskSpace', 'get').mockReturnValue(0);
     jest.mocked(printToFileAsync).mockRejectedValue(new Error('The PDF was not saved'));
 
     await expect(printer.printToFile(JOB)).rejects.toThrow(StorageFullError);
@@ -78,19 +66,19 @@ describe('printToFile', () => {
 });
 
 describe('consumeTemporaryImage', () => {
-  const temporaryUri = 'file:///cache/encoded.jpg';
+  const temporaryFile = new File(Paths.cache, 'encoded.jpg');
 
   beforeEach(() => {
-    fileSystemState.bytesByUri.set(temporaryUri, Uint8Array.of(1, 2, 3));
+    temporaryFile.write(Uint8Array.of(1, 2, 3));
   });
 
   it('returns the file as base64', async () => {
-    expect(await printer.consumeTemporaryImage(temporaryUri)).toBe('AQID');
+    expect(await printer.consumeTemporaryImage(temporaryFile.uri)).toBe('AQID');
   });
 
   it('deletes the file', async () => {
-    await printer.consumeTemporaryImage(temporaryUri);
+    await printer.consumeTemporaryImage(temporaryFile.uri);
 
-    expect(fileSystemState.bytesByUri.size).toBe(0);
+    expect(temporaryFile.exists).toBe(false);
   });
 });
