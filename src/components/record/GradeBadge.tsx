@@ -11,7 +11,7 @@ export function GradeBadge({ grade }: { grade: Grade | null }): ReactNode {
       style={{ backgroundColor: grade ? GRADE_COLORS[grade] : 'transparent' }}
       className={`rounded-badge px-2 ${grade ? 'py-0.5' : 'border border-dashed border-outline py-px'}`}
     >
-      <Text variant="badge" color={grade ? 'surface' : 'muted'}>
+      <Text variant="badge" maxFontSizeMultiplier={1.2} color={grade ? 'surface' : 'muted'}>
         {formatGrade(grade)}
       </Text>
     </View>

@@ -21,7 +21,7 @@ export function EmptyCollection(): ReactNode {
       <DraftNotices />
       <View className="mt-6 w-full max-w-[440px] self-center">
         <Card>
-          <View className="m-1 aspect-[7/5]">
+          <View className="aspect-[7/5] w-full">
             <BlankChart />
           </View>
           <Text

@@ -45,7 +45,9 @@ export const ItemCard = memo(function ItemCard({
       {/* A sibling of the card, because a screen reader cannot reach a button inside a button. */}
       <View pointerEvents="box-none" className="absolute inset-x-0 top-0 items-end">
         {layout === 'gallery' && (
-          <View className="pointer-events-none mx-2 mt-1 aspect-[4/3] self-stretch" />
+          <View className="pointer-events-none self-stretch px-2 pt-1">
+            <View className="aspect-[4/3] w-full" />
+          </View>
         )}
         <FavoriteButton
           label={`Favorite ${title}`}
@@ -63,7 +65,7 @@ function ListCardContent(summary: ItemSummary): ReactNode {
       <Thumbnail thumbnailName={summary.thumbnailName} className="h-24 w-1/3 max-w-32" />
       <View className="flex-1 justify-between gap-1.5 pt-0.5">
         <View className="gap-0.5">
-          <Text variant="cardTitle" numberOfLines={2} className="pr-7">
+          <Text variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={1.8} className="pr-7">
             {summary.title}
           </Text>
           <Byline dateLabel={summary.dateLabel} makerLabel={summary.makerLabel} numberOfLines={1} />
@@ -89,7 +91,7 @@ function GalleryCardContent(summary: ItemSummary): ReactNode {
         )}
       </View>
       <View className="grow pr-7">
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={1.2}>
           {summary.title}
         </Text>
       </View>
