@@ -3,15 +3,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import type { ItemRecord } from '@/domain/records/types';
 
 import type { InitialData } from './fakes/fakeDevice';
+import { openSectionScreen } from './recordActions';
 import { renderApp } from './renderApp';
-import { fillField, openItem, pressButton } from './userActions';
-
-/** Opens the Attribution Workspace from the Dashboard. */
-async function openWorkspace(title: string) {
-  await openItem(title);
-  await pressButton('Attribution');
-  await pressButton('Open Workspace');
-}
+import { fillField, pressButton } from './userActions';
 
 /** Starts the app with `record` among its data, and opens the workspace of `record`. */
 export async function renderWorkspace(
@@ -19,7 +13,7 @@ export async function renderWorkspace(
   { records = [], citations }: InitialData = {},
 ) {
   const device = await renderApp({ records: [record, ...records], citations });
-  await openWorkspace(record.item.title);
+  await openSectionScreen(record.item.title, 'Attribution');
   return device;
 }
 

@@ -1,7 +1,7 @@
-import type { FakeDevice } from './fakes/fakeDevice';
 import { createItemRecord } from './fixtures/records';
+import { openSectionScreen } from './recordActions';
 import { renderApp } from './renderApp';
-import { openItem, pressButton, pressControl } from './userActions';
+import { pressControl } from './userActions';
 
 /** Starts the app with one item that has `sections`, and opens `tab` of its Condition Grader. */
 export async function openGrader(
@@ -9,14 +9,7 @@ export async function openGrader(
   sections: Parameters<typeof createItemRecord>[1] = {},
 ) {
   const device = await renderApp({ records: [createItemRecord({ title: 'Islandia' }, sections)] });
-  await openItem('Islandia');
-  await pressButton('Condition');
-  await pressButton('Open Condition Grader');
+  await openSectionScreen('Islandia', 'Condition');
   await pressControl('tab', tab);
   return device;
-}
-
-/** Returns the only record that `device` stores. */
-export function getStoredRecord(device: FakeDevice) {
-  return [...device.database.records.values()][0];
 }

@@ -2,7 +2,8 @@ import { format } from 'node:util';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { flushUpdates, openItem, pressButton } from './userActions';
+import { openSectionScreen } from './recordActions';
+import { flushUpdates } from './userActions';
 
 /**
  * Warnings from inside react-native-draggable-flatlist: it calls the deprecated InteractionManager,
@@ -22,9 +23,7 @@ export function suppressDraggableListWarnings() {
 
 /** Opens the Provenance screen of the item `title` from the Dashboard. */
 export async function openProvenance(title: string) {
-  await openItem(title);
-  await pressButton('Provenance & References');
-  await pressButton('Open Provenance');
+  await openSectionScreen(title, 'Provenance & References');
   await screen.findByRole('button', { name: 'Add a source' });
 }
 

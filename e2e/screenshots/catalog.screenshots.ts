@@ -81,6 +81,10 @@ test('editor', async ({ app }) => {
   await app.fillField('Title', 'Islandia');
   await app.fillField('Year', 'ca. MDXC');
   await app.captureAllWidths('editor-identification');
+  await app.pressButton(/^You may already have this/);
+  await app.findByRole('heading', 'Islandia').waitFor();
+  await app.captureAllWidths('editor-similar-item');
+  await app.pressButton('Close');
   await app.pressControl('radio', 'Range');
   await app.fillField('From', '1720');
   await app.fillField('To', '1700');

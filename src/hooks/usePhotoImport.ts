@@ -73,6 +73,7 @@ export function usePhotoImport(): PhotoImport {
   ): Promise<boolean> {
     if (runningTaskRef.current) return false;
     runningTaskRef.current = task();
+    editor.registerPhotoTask?.(runningTaskRef.current);
     try {
       return await runningTaskRef.current;
     } catch (error) {

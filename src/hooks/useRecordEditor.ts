@@ -15,6 +15,8 @@ export interface RecordEditor {
   applyUpdate(update: RecordUpdate): Promise<void>;
   /** Stores the draft now, before a system picker gives Android the chance to kill the process. */
   persistDraft?(): Promise<void>;
+  /** Makes the editor's Save wait for `task`, so that it includes the photos that `task` adds. */
+  registerPhotoTask?(task: Promise<unknown>): void;
 }
 
 export const RecordContext = createContext<ItemRecord | null>(null);
@@ -26,4 +28,9 @@ export function useRecord(): ItemRecord {
 
 export function useRecordEditor(): RecordEditor {
   return useRequiredContext(RecordEditorContext, 'RecordEditorContext');
+}
+
+/** A form over the draft says "Done", because only the editor's own Save stores it. */
+export function useSaveLabel(label = 'Save'): string {
+  return useRecordEditor().isDraft ? 'Done' : label;
 }

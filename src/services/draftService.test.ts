@@ -3,14 +3,9 @@ import { putPhoto, removePhoto } from '@/domain/photos/photoUpdates';
 import { setItemFields } from '@/domain/records/recordUpdates';
 import { createFakeDevice } from '@test/fakes/fakeDevice';
 import { createEditDraft } from '@test/fixtures/drafts';
-import {
-  createCitation,
-  createCitationLink,
-  createItemRecord,
-  createPhoto,
-} from '@test/fixtures/records';
+import { createItemRecord, createPhoto } from '@test/fixtures/records';
 
-import { discardDraft, saveDraft } from './draftService';
+import { discardDraft, loadDraft, saveDraft } from './draftService';
 import { updateItem } from './itemService';
 import { createPhotoFile } from './photos/photoFileService';
 
@@ -38,15 +33,15 @@ it('saves a language that was typed but not added', async () => {
   expect(saved.item.legendLanguages).toEqual(['Catalan']);
 });
 
-it('drops a link to a citation that was deleted while the draft was open', async () => {
-  const citationLinks = [createCitationLink(createCitation())];
-
-  const saved = await saveDraft(
-    device,
-    createEditDraft(record, () => ({ ...record, citationLinks })),
+it('loads a stored draft with the changes that other screens saved since', async () => {
+  await device.repositories.drafts.putDraft(
+    createEditDraft(record, setItemFields({ title: 'Guiana' })),
   );
+  await updateItem(device, itemId, setItemFields({ unsigned: true }));
 
-  expect(saved.citationLinks).toEqual([]);
+  const { draft } = await loadDraft(device, itemId);
+
+  expect(draft.record.item).toMatchObject({ title: 'Guiana', unsigned: true });
 });
 
 it('deletes the files of a removed photo on save', async () => {

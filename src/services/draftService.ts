@@ -1,5 +1,4 @@
-import { detachCitation, getCitationIds } from '@/domain/citations/citationReferences';
-import { addLegendLanguages, createDraft } from '@/domain/editor/draftUpdates';
+import { addLegendLanguages, createDraft, rebaseDraft } from '@/domain/editor/draftUpdates';
 import { hasDraftChanges } from '@/domain/editor/draftValidation';
 import type { EditorDraft } from '@/domain/editor/editorDraft';
 import { ItemNotFoundError } from '@/domain/errors';
@@ -21,10 +20,12 @@ export async function loadDraft(context: ServiceContext, itemId: string): Promis
   const { drafts, items, settings } = context.repositories;
   const today = getToday(context);
   const storedDraft = await drafts.getDraft(itemId);
-  if (storedDraft && hasDraftChanges(storedDraft, today))
-    return { draft: storedDraft, isRecovered: true };
-
   const storedRecord = await items.getRecord(itemId);
+  if (storedDraft && hasDraftChanges(storedDraft, today)) {
+    const draft = storedRecord ? rebaseDraft(storedDraft, storedRecord) : storedDraft;
+    return { draft, isRecovered: true };
+  }
+
   const record = storedRecord ?? createEmptyRecord(itemId, context.getCurrentTime().toISOString());
   const { lengthUnit } = await settings.getSettings();
   return {
@@ -37,10 +38,7 @@ export async function loadDraft(context: ServiceContext, itemId: string): Promis
 export async function saveDraft(context: ServiceContext, draft: EditorDraft): Promise<ItemRecord> {
   const itemId = draft.record.item.id;
   const timestamp = context.getCurrentTime().toISOString();
-  const edited = await detachDeletedCitations(
-    context,
-    addLegendLanguages(draft.languageText)(draft).record,
-  );
+  const edited = addLegendLanguages(draft.languageText)(draft).record;
 
   const { record, removedFileNames } = await context.repositories.drafts.commitDraft(
     itemId,
@@ -67,16 +65,4 @@ export async function discardUnchangedDrafts(context: ServiceContext): Promise<v
     if (!hasDraftChanges(draft, getToday(context)))
       await discardDraft(context, draft.record.item.id);
   }
-}
-
-/** A citation can be deleted from the library while an open draft still uses it. */
-async function detachDeletedCitations(
-  context: ServiceContext,
-  record: ItemRecord,
-): Promise<ItemRecord> {
-  const citationIds = getCitationIds(record);
-  const citations = await context.repositories.citations.getCitations(citationIds);
-  return citationIds
-    .filter((citationId) => !citations.some(({ id }) => id === citationId))
-    .reduce((result, citationId) => detachCitation(result, citationId, null), record);
 }

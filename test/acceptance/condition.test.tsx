@@ -1,7 +1,8 @@
 import { screen, within } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@test/fakes/fakeDevice';
-import { getStoredRecord, openGrader } from '@test/graderActions';
+import { openGrader } from '@test/graderActions';
+import { getStoredRecord } from '@test/recordActions';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
 let device: FakeDevice;

@@ -125,6 +125,15 @@ describe('filling the last missing field', () => {
 });
 
 describe('a sheet bought at a fair', () => {
+  it('counts as a purchase when its source is added later', async () => {
+    await renderApp({ records: [createItemRecord({ title: 'Islandia' })] });
+    await openItem('Islandia');
+
+    await pressButton('Add missing provenance');
+
+    expect(await screen.findByRole('switch', { name: 'Your purchase' })).toBeChecked();
+  });
+
   it('is stored with its photo, title, dealer and price after nine taps and one Save', async () => {
     const device = await renderApp();
 

@@ -14,11 +14,15 @@ import type { AttributionActions } from './useAttributionActions';
 /** The column of cards that the workspace and the editor's Attribution step share. */
 export function AttributionCards({ actions }: { actions: AttributionActions }): ReactNode {
   const { comparisons } = useRecord();
+  const { isDraft } = useRecordEditor();
   return (
     <>
       <AttributionStatusCard />
       {comparisons.length > 0 ? (
-        <EvidenceCard />
+        <>
+          <EvidenceCard />
+          {isDraft && <AttributionButtons actions={actions} />}
+        </>
       ) : (
         <EmptyState
           icon="git-compare-outline"
@@ -33,7 +37,7 @@ export function AttributionCards({ actions }: { actions: AttributionActions }): 
   );
 }
 
-export function AttributionButtons({ actions }: { actions: AttributionActions }): ReactNode {
+function AttributionButtons({ actions }: { actions: AttributionActions }): ReactNode {
   // In the editor, Save is the primary action.
   const variant = useRecordEditor().isDraft ? 'secondary' : 'primary';
   return (

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { getFileNames } from '@/domain/photos/photoFiles';
 import { renderWorkspace, saveComparison, startComparison } from '@test/attributionActions';
 import { createComparison, createItemRecord, createPhoto } from '@test/fixtures/records';
+import { getStoredRecord } from '@test/recordActions';
 import { pressButton } from '@test/userActions';
 
 const photo = createPhoto({ role: 'comparison' });
@@ -27,7 +28,7 @@ describe('staged photos', () => {
     await takePhoto('Add reference photo');
     await saveComparison();
 
-    const photos = device.database.records.get(record.item.id)?.photos ?? [];
+    const { photos } = getStoredRecord(device);
     expect(photos).toMatchObject([{ role: 'comparison' }, { role: 'reference' }]);
     expect(await device.photoStorage.listFileNames()).toEqual(getFileNames(photos));
   });

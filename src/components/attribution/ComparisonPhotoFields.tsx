@@ -2,11 +2,11 @@ import { useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { AddPhotoTile } from '@/components/photos/AddPhotoTile';
+import { PhotoLimitText } from '@/components/photos/PhotoLimitText';
 import { Thumbnail } from '@/components/photos/Thumbnail';
 import { Columns } from '@/components/ui/Columns';
 import { Field } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
 import { fillReferenceFields } from '@/domain/attribution/comparisonForm';
 import { putComparison, type ComparisonWithPhotos } from '@/domain/attribution/comparisons';
 import { PHOTO_ROLE_LABELS } from '@/domain/photos/photoRoles';
@@ -76,11 +76,7 @@ function PhotoField(props: PhotoFieldProps): ReactNode {
         </Pressable>
       );
     }
-    if (isAtLimit) {
-      return (
-        <Text variant="secondary">{`This sheet already has ${MAX_PHOTOS_PER_ITEM} photos. Delete one to add another.`}</Text>
-      );
-    }
+    if (isAtLimit) return <PhotoLimitText />;
     return (
       <AddPhotoTile
         label="Add photo"

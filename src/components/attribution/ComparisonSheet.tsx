@@ -21,7 +21,7 @@ import {
 } from '@/domain/attribution/comparisons';
 import { formatCount } from '@/domain/text/wording';
 import { useForm } from '@/hooks/useForm';
-import { useRecord, useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecord, useRecordEditor, useSaveLabel } from '@/hooks/useRecordEditor';
 
 import { ComparisonCitationField } from './ComparisonCitationField';
 import { ComparisonPhotoFields } from './ComparisonPhotoFields';
@@ -44,6 +44,7 @@ interface ComparisonSheetProps {
 export function ComparisonSheet({ comparison, onClose }: ComparisonSheetProps): ReactNode {
   const { comparisons } = useRecord();
   const { applyUpdate } = useRecordEditor();
+  const saveLabel = useSaveLabel('Save Comparison');
   const [isNew] = useState(!comparisons.some(({ id }) => id === comparison.id));
   const form = useForm(comparison, parseComparisonForm);
   const { values, setFields, errors } = form;
@@ -56,7 +57,7 @@ export function ComparisonSheet({ comparison, onClose }: ComparisonSheetProps): 
     <FormSheet
       title={isNew ? 'New Comparison' : 'Edit Comparison'}
       subject="comparison"
-      saveLabel="Save Comparison"
+      saveLabel={saveLabel}
       form={form}
       onSave={(validComparison) => applyUpdate(putComparison(validComparison))}
       onClose={onClose}

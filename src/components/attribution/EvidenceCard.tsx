@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { isSameMaker } from '@/domain/attribution/evidence';
+import { trimTextFields } from '@/domain/records/prepareRecordForSave';
 import { setItemFields } from '@/domain/records/recordUpdates';
 import type { Item } from '@/domain/records/types';
 import { joinParts } from '@/domain/text/wording';
@@ -13,9 +14,11 @@ import { showErrorToast } from '@/stores/toastStore';
 import { EvidenceList } from './EvidenceList';
 
 export function EvidenceCard(): ReactNode {
-  const { item, comparisons } = useRecord();
+  const record = useRecord();
+  // A draft holds the cartographer as typed, which can be only spaces.
+  const item = trimTextFields(record.item);
   const { applyUpdate } = useRecordEditor();
-  const hasSelectableMaker = comparisons.some(
+  const hasSelectableMaker = record.comparisons.some(
     ({ candidateMaker }) =>
       candidateMaker !== null && !isSameMaker(candidateMaker, item.cartographer),
   );

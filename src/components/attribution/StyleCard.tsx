@@ -27,7 +27,7 @@ interface StyleCardProps {
 export function StyleCard({ historicalStyle, isMatching, onCompare }: StyleCardProps): ReactNode {
   const { item, comparisons } = useRecord();
   const { id, name, period, description, makers } = historicalStyle;
-  const latestComparison = comparisons.findLast(
+  const latestComparison = comparisons.find(
     ({ referenceText }) => referenceText === formatStyleReference(historicalStyle),
   );
 

@@ -11,7 +11,7 @@ import { formatCitationDetails } from '@/domain/citations/citationText';
 import type { Citation, CitationLink } from '@/domain/records/types';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useForm } from '@/hooks/useForm';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, useSaveLabel } from '@/hooks/useRecordEditor';
 import { requestConfirmation } from '@/stores/dialogStore';
 
 import { LocatorFields } from './LocatorFields';
@@ -23,7 +23,8 @@ interface CitationLinkSheetProps {
 }
 
 export function CitationLinkSheet({ citation, link, onClose }: CitationLinkSheetProps): ReactNode {
-  const { isDraft, applyUpdate } = useRecordEditor();
+  const { applyUpdate } = useRecordEditor();
+  const saveLabel = useSaveLabel();
   const { runAction, errorMessage } = useAsyncAction();
   const form = useForm(buildLocatorValues(link), (values) => ({
     ok: true,
@@ -46,7 +47,7 @@ export function CitationLinkSheet({ citation, link, onClose }: CitationLinkSheet
       title="Page & Number"
       subject="citation"
       form={form}
-      saveLabel={isDraft ? 'Done' : 'Save'}
+      saveLabel={saveLabel}
       onSave={(editedLink) => applyUpdate(replaceCitationLink(editedLink))}
       onClose={onClose}
     >

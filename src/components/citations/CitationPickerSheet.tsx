@@ -21,6 +21,8 @@ import { WorkFields } from './WorkFields';
 const DISCARD_MESSAGE = 'What you entered for this citation will be lost.';
 
 interface CitationPickerSheetProps {
+  /** The citations that are already linked. */
+  excludedIds?: string[];
   /** The sheet then closes. When this returns a promise that rejects, it shows the error instead. */
   onSelect: (citation: Citation) => unknown;
   onClose: () => void;
@@ -30,7 +32,11 @@ interface CitationPickerSheetProps {
  * Picks a citation from the library, or adds one to it. The form replaces the search in the same
  * overlay, because a nested FormSheet would have to close in one update with this sheet.
  */
-export function CitationPickerSheet({ onSelect, onClose }: CitationPickerSheetProps): ReactNode {
+export function CitationPickerSheet({
+  excludedIds = [],
+  onSelect,
+  onClose,
+}: CitationPickerSheetProps): ReactNode {
   const addCitation = useAddCitation();
   const form = useCitationForm();
   const { runAction, isRunning, errorMessage } = useAsyncAction();
@@ -85,6 +91,7 @@ export function CitationPickerSheet({ onSelect, onClose }: CitationPickerSheetPr
         </ErrorFocusContext>
       ) : (
         <CitationSearch
+          excludedIds={excludedIds}
           searchText={searchText}
           onChangeSearchText={setSearchText}
           onSelectCitation={selectCitation}

@@ -13,6 +13,7 @@ import { useCitationUsages } from '@/hooks/useCitations';
 import { CitationOptions } from './CitationOptions';
 
 interface CitationSearchProps {
+  excludedIds: string[];
   searchText: string;
   onChangeSearchText: (text: string) => void;
   onSelectCitation: (citation: Citation) => void;
@@ -21,6 +22,7 @@ interface CitationSearchProps {
 
 /** Searches the library and the standard references together. */
 export function CitationSearch({
+  excludedIds,
   searchText,
   onChangeSearchText,
   onSelectCitation,
@@ -28,6 +30,7 @@ export function CitationSearch({
 }: CitationSearchProps): ReactNode {
   const usages = useCitationUsages(searchText);
   const citations = usages.rows?.map((usage) => usage.citation);
+  const selectableCitations = citations?.filter(({ id }) => !excludedIds.includes(id));
   const references = citations ? suggestStandardReferences(searchText, citations) : [];
 
   return (
@@ -45,7 +48,7 @@ export function CitationSearch({
       )}
       <CitationOptions
         label="In your library"
-        options={citations ?? []}
+        options={selectableCitations ?? []}
         onSelect={onSelectCitation}
       />
       {usages.hasNextPage && <LinkButton label="Show more" onPress={usages.loadNextPage} />}
@@ -54,9 +57,11 @@ export function CitationSearch({
         options={references}
         onSelect={onSelectReference}
       />
-      {citations?.length === 0 && references.length === 0 && (
+      {selectableCitations?.length === 0 && references.length === 0 && (
         <Text color="muted" className="py-6 text-center">
-          No work matches. Add it as a new citation.
+          {citations?.length
+            ? 'This sheet already cites every matching work.'
+            : 'No work matches. Add it as a new citation.'}
         </Text>
       )}
     </View>

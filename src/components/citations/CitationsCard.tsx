@@ -17,7 +17,8 @@ import { CitationRow } from './CitationRow';
 /** Links works to the current record, and edits or removes each of its `citationLinks`. */
 export function CitationsCard({ citationLinks }: { citationLinks: CitationLink[] }): ReactNode {
   const { applyUpdate } = useRecordEditor();
-  const citations = useCitations(citationLinks.map((link) => link.citationId));
+  const linkedIds = citationLinks.map((link) => link.citationId);
+  const citations = useCitations(linkedIds);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [editedCitationId, setEditedCitationId] = useState<string | null>(null);
   const editedCitation = citations.find(({ id }) => id === editedCitationId);
@@ -48,6 +49,7 @@ export function CitationsCard({ citationLinks }: { citationLinks: CitationLink[]
       ))}
       {isPickerOpen && (
         <CitationPickerSheet
+          excludedIds={linkedIds}
           onSelect={(citation) => applyUpdate(linkCitation(citation.id))}
           onClose={() => setIsPickerOpen(false)}
         />

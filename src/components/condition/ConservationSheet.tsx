@@ -10,7 +10,7 @@ import {
 } from '@/domain/condition/conservation';
 import type { ConservationEntry } from '@/domain/records/types';
 import { useForm } from '@/hooks/useForm';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, useSaveLabel } from '@/hooks/useRecordEditor';
 import { useServiceContext, useToday } from '@/hooks/useServiceContext';
 
 interface ConservationSheetProps {
@@ -21,7 +21,8 @@ interface ConservationSheetProps {
 
 export function ConservationSheet({ entry, onClose }: ConservationSheetProps): ReactNode {
   const { generateId } = useServiceContext();
-  const { isDraft, applyUpdate } = useRecordEditor();
+  const { applyUpdate } = useRecordEditor();
+  const saveLabel = useSaveLabel();
   const today = useToday();
   const form = useForm(
     { work: entry?.work ?? '', date: entry?.date ?? '', conservator: entry?.conservator ?? '' },
@@ -35,10 +36,10 @@ export function ConservationSheet({ entry, onClose }: ConservationSheetProps): R
 
   return (
     <FormSheet
-      title={entry ? 'Edit Treatment' : 'Add a Treatment'}
+      title={entry ? 'Edit Treatment' : 'New Treatment'}
       subject="treatment"
       form={form}
-      saveLabel={isDraft ? 'Done' : 'Save'}
+      saveLabel={saveLabel}
       deletion={deletion}
       onSave={(fields) =>
         applyUpdate(putConservationEntry({ id: entry?.id ?? generateId(), ...fields }))
@@ -50,6 +51,7 @@ export function ConservationSheet({ entry, onClose }: ConservationSheetProps): R
         label="Work done"
         kind="prose"
         isRequired
+        autoFocus={!entry}
         placeholder="Washed, flattened, tear repaired"
         value={form.values.work}
         error={form.errors.work}

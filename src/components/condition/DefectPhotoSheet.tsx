@@ -10,7 +10,7 @@ import { TextField } from '@/components/ui/TextField';
 import { getCheckedDefects } from '@/domain/condition/conditionEdits';
 import { putPhoto, removePhoto } from '@/domain/photos/photoUpdates';
 import type { Photo, PhotoMetadata } from '@/domain/records/types';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, useSaveLabel } from '@/hooks/useRecordEditor';
 
 import type { ConditionForm } from './conditionForm';
 import { DefectTagField } from './DefectTagField';
@@ -33,7 +33,8 @@ export function DefectPhotoSheet({
   allowsDeletion,
   onClose,
 }: DefectPhotoSheetProps): ReactNode {
-  const { isDraft, applyUpdate } = useRecordEditor();
+  const { applyUpdate } = useRecordEditor();
+  const saveLabel = useSaveLabel();
   const form = useDefectPhotoForm(metadata);
   const offerToCheck = useChecklistOffer(conditionForm);
   const { storedPhoto, values, importStatus } = form;
@@ -55,7 +56,7 @@ export function DefectPhotoSheet({
       title={storedPhoto ? 'Defect Photo' : 'Mark a Defect'}
       subject="photo"
       form={form}
-      saveLabel={isDraft ? 'Done' : 'Save'}
+      saveLabel={saveLabel}
       isSaveDisabled={isImporting || !form.file}
       deletion={allowsDeletion ? deletion : undefined}
       onSave={savePhoto}

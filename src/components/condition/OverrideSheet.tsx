@@ -14,7 +14,7 @@ import { formatGrade, GRADES } from '@/domain/condition/grades';
 import { suggestGrade } from '@/domain/condition/grading';
 import type { Condition } from '@/domain/records/types';
 import { useForm } from '@/hooks/useForm';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useSaveLabel } from '@/hooks/useRecordEditor';
 
 const GRADE_OPTIONS = buildOptions(GRADES, formatGrade);
 
@@ -25,19 +25,18 @@ interface OverrideSheetProps {
 }
 
 export function OverrideSheet({ condition, onSave, onClose }: OverrideSheetProps): ReactNode {
-  const { isDraft } = useRecordEditor();
   const suggestedGrade = suggestGrade(condition.defects);
   const initialValues: OverrideValues = getOverride(condition) ?? { grade: null, reason: '' };
   const form = useForm(initialValues, (values) => parseOverride(values, suggestedGrade));
   const { grade, reason } = form.values;
-  const saveLabel = grade === null ? 'Save' : `Save as ${formatGrade(grade)}`;
+  const saveLabel = useSaveLabel(grade === null ? 'Save' : `Save as ${formatGrade(grade)}`);
 
   return (
     <FormSheet
       title="Override the Grade"
       subject="override"
       form={form}
-      saveLabel={isDraft ? 'Done' : saveLabel}
+      saveLabel={saveLabel}
       onSave={({ override }) => onSave(buildGradeFields(condition.defects, override))}
       onClose={onClose}
     >

@@ -7,7 +7,9 @@ import { useToday } from '@/hooks/useServiceContext';
 /** The date of a treatment, a provenance entry or a valuation, which may be partial or words. */
 export function EntryDateField(props: TextFieldProps): ReactNode {
   const result = parseEntryDate(props.value ?? '', useToday());
-  const reading = result.ok && result.value.reading ? `Read as ${result.value.reading}` : null;
+  const description = result.ok ? result.value.reading : null;
+  const reading =
+    description && description !== props.value?.trim() ? `Read as ${description}` : null;
   return (
     <TextField
       kind="notation"

@@ -33,6 +33,7 @@ export function PhotoSourceSheet({
 }: PhotoSourceSheetProps): ReactNode {
   const { photos } = useRecord();
   const { status, createMetadata, pickPhotos } = usePhotoImport();
+  const isWorking = status.kind === 'working';
 
   async function handleSelect(source: PhotoSource): Promise<void> {
     const metadata = replacedPhoto ?? createMetadata(role);
@@ -40,11 +41,15 @@ export function PhotoSourceSheet({
     if (await pickPhotos({ source, metadata, allowsMultiple })) onClose();
   }
 
+  function handleClose(): void {
+    if (!isWorking) onClose();
+  }
+
   return (
     <BottomSheet
       title={replacedPhoto ? 'Replace Photo' : `${PHOTO_ROLE_LABELS[role]} Photo`}
-      onClose={onClose}
-      footer={<PhotoSourceButtons isDisabled={status.kind === 'working'} onSelect={handleSelect} />}
+      onClose={handleClose}
+      footer={<PhotoSourceButtons isDisabled={isWorking} onSelect={handleSelect} />}
     >
       <Text color="muted">
         {replacedPhoto

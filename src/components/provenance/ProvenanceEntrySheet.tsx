@@ -9,45 +9,47 @@ import { buildProvenanceValues, parseProvenanceValues } from '@/domain/provenanc
 import { putProvenanceEntry, removeProvenanceEntry } from '@/domain/provenance/provenanceUpdates';
 import type { ProvenanceEntry } from '@/domain/records/types';
 import { useForm } from '@/hooks/useForm';
-import { useRecord, useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecord, useRecordEditor, useSaveLabel } from '@/hooks/useRecordEditor';
 import { useServiceContext, useToday } from '@/hooks/useServiceContext';
 import { useSettings } from '@/hooks/useSettings';
 
 import { MoneyField } from './MoneyField';
 
 interface ProvenanceEntrySheetProps {
-  /** Without an `id`, the initial values of a new entry. */
-  entry: Partial<ProvenanceEntry>;
+  /** Without `entry`, the sheet adds one. */
+  entry?: ProvenanceEntry;
   onClose: () => void;
 }
 
 export function ProvenanceEntrySheet({ entry, onClose }: ProvenanceEntrySheetProps): ReactNode {
   const { generateId } = useServiceContext();
-  const { isDraft, applyUpdate } = useRecordEditor();
+  const { applyUpdate } = useRecordEditor();
+  const saveLabel = useSaveLabel();
   const today = useToday();
-  const form = useForm(buildProvenanceValues(entry, useSettings().defaultCurrency), (values) =>
+  const { defaultCurrency } = useSettings();
+  const { provenanceEntries } = useRecord();
+  // The first source that a collector records is usually where they bought the sheet.
+  const initialEntry = entry ?? { isAcquisition: provenanceEntries.length === 0 };
+  const form = useForm(buildProvenanceValues(initialEntry, defaultCurrency), (values) =>
     parseProvenanceValues(values, today),
   );
   const { values, errors, setFields } = form;
-  const entryId = entry.id;
-  const otherAcquisition = useRecord().provenanceEntries.find(
-    (other) => other.isAcquisition && other.id !== entryId,
+  const otherAcquisition = provenanceEntries.find(
+    (other) => other.isAcquisition && other.id !== entry?.id,
   );
-  const deletion = entryId
-    ? {
-        message: `“${entry.source}” will be removed from this sheet’s provenance.`,
-        onDelete: () => applyUpdate(removeProvenanceEntry(entryId)),
-      }
-    : undefined;
+  const deletion = entry && {
+    message: `“${entry.source}” will be removed from this sheet’s provenance.`,
+    onDelete: () => applyUpdate(removeProvenanceEntry(entry.id)),
+  };
 
   return (
     <FormSheet
-      title={entryId ? 'Edit Source' : 'New Source'}
+      title={entry ? 'Edit Source' : 'New Source'}
       subject="source"
       form={form}
-      saveLabel={isDraft ? 'Done' : 'Save'}
+      saveLabel={saveLabel}
       onSave={(fields) =>
-        applyUpdate(putProvenanceEntry({ ...fields, id: entryId ?? generateId() }))
+        applyUpdate(putProvenanceEntry({ ...fields, id: entry?.id ?? generateId() }))
       }
       onClose={onClose}
       deletion={deletion}
@@ -57,7 +59,7 @@ export function ProvenanceEntrySheet({ entry, onClose }: ProvenanceEntrySheetPro
         label="Source"
         placeholder="Dealer, auction or former owner"
         isRequired
-        autoFocus={!entryId}
+        autoFocus={!entry}
         value={values.source}
         onChangeText={(source) => setFields({ source })}
         error={errors.source}

@@ -7,7 +7,7 @@ import { buildValuationValues, parseValuationValues } from '@/domain/provenance/
 import { setItemFields } from '@/domain/records/recordUpdates';
 import type { Valuation } from '@/domain/records/types';
 import { useForm } from '@/hooks/useForm';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
+import { useRecordEditor, useSaveLabel } from '@/hooks/useRecordEditor';
 import { useToday } from '@/hooks/useServiceContext';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -19,7 +19,8 @@ interface ValuationSheetProps {
 }
 
 export function ValuationSheet({ valuation, onClose }: ValuationSheetProps): ReactNode {
-  const { isDraft, applyUpdate } = useRecordEditor();
+  const { applyUpdate } = useRecordEditor();
+  const saveLabel = useSaveLabel();
   const { defaultCurrency } = useSettings();
   const today = useToday();
   const form = useForm(buildValuationValues(valuation, defaultCurrency, today), (values) =>
@@ -37,7 +38,7 @@ export function ValuationSheet({ valuation, onClose }: ValuationSheetProps): Rea
       title="Valuation"
       subject="valuation"
       form={form}
-      saveLabel={isDraft ? 'Done' : 'Save'}
+      saveLabel={saveLabel}
       onSave={(value) => applyUpdate(setItemFields({ valuation: value }))}
       onClose={onClose}
       deletion={deletion}

@@ -21,17 +21,20 @@ export function getOwnPhotos(comparison: ComparisonWithPhotos): Photo[] {
   return [comparison.photo, comparison.referencePhoto].filter((photo) => photo !== null);
 }
 
-/** Adds or replaces `comparison` and its photos, and removes the photos that it no longer has. */
+/** Replaces `comparison` and its photos, or adds it first: comparisons are stored newest first. */
 export function putComparison(comparison: ComparisonWithPhotos): RecordUpdate {
   const { photo, referencePhoto, ...fields } = comparison;
+  const entry = {
+    ...fields,
+    photoId: photo?.id ?? null,
+    referencePhotoId: referencePhoto?.id ?? null,
+  };
   return (record) => ({
     ...record,
     photos: [...omitComparisonPhotos(record, comparison.id), ...getOwnPhotos(comparison)],
-    comparisons: upsertById(record.comparisons, {
-      ...fields,
-      photoId: photo?.id ?? null,
-      referencePhotoId: referencePhoto?.id ?? null,
-    }),
+    comparisons: record.comparisons.some(({ id }) => id === entry.id)
+      ? upsertById(record.comparisons, entry)
+      : [entry, ...record.comparisons],
   });
 }
 

@@ -33,9 +33,9 @@ describe('summarizeEvidence', () => {
   });
 
   it.each(['SEBASTIAN MÜNSTER', 'Sebastian Munster', 'Sebastian  Münster'])(
-    'groups "%s" under the first spelling of the name',
+    'groups "%s" under the spelling of the oldest comparison',
     (variant) => {
-      const comparisons = ['Sebastian Münster', variant].map((candidateMaker) =>
+      const comparisons = [variant, 'Sebastian Münster'].map((candidateMaker) =>
         createComparison({ candidateMaker }),
       );
 

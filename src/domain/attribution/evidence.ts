@@ -42,7 +42,7 @@ function countResults(comparisons: Comparison[]): MakerEvidence {
   const resultCounts = { consistent: 0, inconsistent: 0, inconclusive: 0 };
   for (const { result } of comparisons) resultCounts[result]++;
   return {
-    maker: comparisons[0]?.candidateMaker ?? null,
+    maker: comparisons.at(-1)?.candidateMaker ?? null,
     resultCounts,
     comparisonCount: comparisons.length,
   };

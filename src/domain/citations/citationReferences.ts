@@ -24,7 +24,7 @@ export function getLinkedCitations(
 export function detachCitation(
   record: ItemRecord,
   citationId: string,
-  fallbackText: string | null,
+  fallbackText: string,
 ): ItemRecord {
   return {
     ...record,

@@ -119,6 +119,12 @@ describe('lengths', () => {
     );
   });
 
+  it('stores a length that only the new unit makes valid', () => {
+    const draft = setLengthText('imageWidthMm', '900')(setLengthUnit('in')(blankDraft));
+
+    expect(setLengthUnit('cm')(draft).record.item.imageWidthMm).toBe(9000);
+  });
+
   it('keeps unreadable text when the unit switches', () => {
     const draft = setLengthUnit('in')(setLengthText('imageHeightMm', 'folio')(blankDraft));
 

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/domain/dates/calendar';
 import { formatLengthValue, parseLength, type LengthUnit } from '@/domain/lengths/length';
 import type { ParseResult } from '@/domain/parseResult';
 import { parsePrintRun } from '@/domain/records/fieldRules';
+import { mergeRecordEdits } from '@/domain/records/mergeRecordEdits';
 import { setItemFields } from '@/domain/records/recordUpdates';
 import type { Item, ItemRecord } from '@/domain/records/types';
 import { getSortKey } from '@/domain/text/sortKey';
@@ -40,6 +41,12 @@ export function createDraft(
   });
 }
 
+/** Moves the edits of `draft` onto `current`, which other screens may have saved since. */
+export function rebaseDraft(draft: EditorDraft, current: ItemRecord): EditorDraft {
+  const record = mergeRecordEdits({ current, baseline: draft.baseline, edited: draft.record });
+  return { ...draft, baseline: current, record };
+}
+
 export function setDraftItemFields(fields: Partial<Item>): DraftUpdate {
   return (draft) => ({ ...draft, record: setItemFields(fields)(draft.record) });
 }
@@ -73,17 +80,23 @@ export function setLengthText(field: LengthField, text: string): DraftUpdate {
   };
 }
 
-/** Reformats each valid text from its stored millimeters, which do not change. */
+/**
+ * Reformats each valid text from its stored millimeters, which do not change. An invalid text is
+ * parsed again, because 900 is too large in inches and valid in centimeters.
+ */
 export function setLengthUnit(lengthUnit: LengthUnit): DraftUpdate {
   return (draft) => {
-    const lengthTexts = { ...draft.lengthTexts };
+    let nextDraft = { ...draft, lengthUnit, lengthTexts: { ...draft.lengthTexts } };
     for (const field of LENGTH_FIELDS) {
+      const text = draft.lengthTexts[field];
       const lengthMm = draft.record.item[field];
-      const isValid = parseLengthText(lengthTexts[field], draft.lengthUnit).ok;
-      if (isValid && lengthMm !== null)
-        lengthTexts[field] = formatLengthValue(lengthMm, lengthUnit);
+      if (!parseLengthText(text, draft.lengthUnit).ok) {
+        nextDraft = setLengthText(field, text)(nextDraft);
+      } else if (lengthMm !== null) {
+        nextDraft.lengthTexts[field] = formatLengthValue(lengthMm, lengthUnit);
+      }
     }
-    return { ...draft, lengthUnit, lengthTexts };
+    return nextDraft;
   };
 }
 

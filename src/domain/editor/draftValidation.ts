@@ -2,6 +2,8 @@ import isEqual from 'fast-deep-equal';
 
 import type { CalendarDate } from '@/domain/dates/calendar';
 import { getTitleError, parsePrintRun } from '@/domain/records/fieldRules';
+import { trimTextFields } from '@/domain/records/prepareRecordForSave';
+import type { ItemRecord } from '@/domain/records/types';
 
 import { parseDateInput } from './dateInput';
 import { parseLengthText } from './draftUpdates';
@@ -16,7 +18,7 @@ export function findInvalidSection(draft: EditorDraft, today: CalendarDate): Rec
 
 export function hasDraftChanges(draft: EditorDraft, today: CalendarDate): boolean {
   return (
-    !isEqual(draft.record, draft.baseline) ||
+    !isEqual(trimTypedText(draft.record), trimTypedText(draft.baseline)) ||
     draft.languageText.trim() !== '' ||
     findUnparsableSection(draft, today) !== null
   );
@@ -35,4 +37,13 @@ function findUnparsableSection(draft: EditorDraft, today: CalendarDate): RecordS
   );
   if (!areLengthsValid || !parseDateInput(draft.dateInput, today).ok) return 'identification';
   return parsePrintRun(draft.printRunText).ok ? null : 'edition';
+}
+
+function trimTypedText(record: ItemRecord): ItemRecord {
+  return {
+    ...record,
+    item: trimTextFields(record.item),
+    condition: trimTextFields(record.condition),
+    notes: trimTextFields(record.notes),
+  };
 }

@@ -1,4 +1,11 @@
-import { capitalizeFirst, formatCount, formatInteger, joinParts, trimToNull } from './wording';
+import {
+  capitalizeFirst,
+  formatCount,
+  formatInteger,
+  formatList,
+  joinParts,
+  trimToNull,
+} from './wording';
 
 describe('formatInteger', () => {
   it.each([
@@ -47,5 +54,16 @@ describe('trimToNull', () => {
     [null, null],
   ])('converts %j to %j', (text, expected) => {
     expect(trimToNull(text)).toBe(expected);
+  });
+});
+
+describe('formatList', () => {
+  it.each<[(string | false)[], string]>([
+    [[], ''],
+    [['a', false], 'a'],
+    [['a', 'b'], 'a and b'],
+    [['a', 'b', 'c'], 'a, b and c'],
+  ])('formats %j as "%s"', (parts, expected) => {
+    expect(formatList(parts)).toBe(expected);
   });
 });

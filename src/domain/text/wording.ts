@@ -16,6 +16,12 @@ export function joinParts(
   return parts.filter((part) => part && part.trim() !== '').join(separator);
 }
 
+/** Joins the `parts` that are present as in a sentence: "a, b and c". */
+export function formatList(parts: readonly (string | false)[]): string {
+  const presentParts = parts.filter((part) => part !== false);
+  return joinParts([presentParts.slice(0, -1).join(', '), presentParts.at(-1)], ' and ');
+}
+
 export function capitalizeFirst(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -4,6 +4,7 @@ import { StorageFullError } from '@/domain/errors';
 import type { Item } from '@/domain/records/types';
 import { renderWorkspace, saveComparison, startComparison } from '@test/attributionActions';
 import { createCitation, createComparison, createItemRecord } from '@test/fixtures/records';
+import { getStoredRecord } from '@test/recordActions';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
 function createComparedRecord(itemFields: Partial<Item> = {}) {
@@ -27,7 +28,7 @@ describe('comparisons', () => {
     await pressControl('radio', 'Consistent');
     await saveComparison();
 
-    expect(device.database.records.get(record.item.id)?.comparisons).toMatchObject([
+    expect(getStoredRecord(device).comparisons).toMatchObject([
       {
         featureType: 'printingStyle',
         observation: 'Hatched coasts',
@@ -37,6 +38,17 @@ describe('comparisons', () => {
         result: 'consistent',
       },
     ]);
+  });
+
+  it('lists a new comparison first', async () => {
+    await renderWorkspace(createComparedRecord());
+
+    await startComparison('Hatched coasts');
+    await pressControl('radio', 'Printing style');
+    await saveComparison();
+
+    const [firstButton] = screen.getAllByRole('button', { name: /^Edit comparison/ });
+    expect(firstButton).toHaveAccessibleName('Edit comparison: Printing style');
   });
 
   it('shows the cited work on the card', async () => {
@@ -116,7 +128,7 @@ describe('setting the cartographer', () => {
     await pressControl('radio', 'Consistent');
     await saveComparison();
 
-    expect(device.database.records.get(record.item.id)?.item.cartographer).toBeNull();
+    expect(getStoredRecord(device).item.cartographer).toBeNull();
   });
 });
 

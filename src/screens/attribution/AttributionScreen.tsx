@@ -20,7 +20,8 @@ export function AttributionScreen({ route }: ScreenProps<'Attribution'>): ReactN
 }
 
 function AttributionWorkspace(): ReactNode {
-  const hasComparisons = useRecord().comparisons.length > 0;
+  const [newestComparison] = useRecord().comparisons;
+  const hasComparisons = newestComparison !== undefined;
   const { actions, overlays } = useAttributionActions();
   return (
     <Screen
@@ -29,7 +30,8 @@ function AttributionWorkspace(): ReactNode {
         <IconButton icon="book-outline" label="Style guide" onPress={actions.openStyleGuide} />
       }
     >
-      <ScrollPage hasFloatingButton={hasComparisons}>
+      {/* A new key resets the scroll offset, so that an added comparison is in view. */}
+      <ScrollPage key={newestComparison?.id} hasFloatingButton={hasComparisons}>
         <AttributionCards actions={actions} />
       </ScrollPage>
       {hasComparisons && (

@@ -5,7 +5,8 @@ import { StorageFullError } from '@/domain/errors';
 import { getFileNames } from '@/domain/photos/photoFiles';
 import { createPickedImage } from '@test/fakes/fakePhotoPicker';
 import { createPhoto } from '@test/fixtures/records';
-import { getStoredRecord, openGrader } from '@test/graderActions';
+import { openGrader } from '@test/graderActions';
+import { getStoredRecord } from '@test/recordActions';
 import { fillField, flushUpdates, pressButton, pressControl } from '@test/userActions';
 
 const frontPhoto = createPhoto({ role: 'front' });

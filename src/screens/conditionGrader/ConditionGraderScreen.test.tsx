@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildGradeFields } from '@/domain/condition/conditionEdits';
 import { StorageFullError } from '@/domain/errors';
 import { createConservationEntry } from '@test/fixtures/records';
-import { getStoredRecord, openGrader } from '@test/graderActions';
+import { openGrader } from '@test/graderActions';
+import { getStoredRecord } from '@test/recordActions';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
 describe('Grade tab', () => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ConditionForm } from '@/components/condition/conditionForm';
 import { hasGradeChanges, hasPaperChanges } from '@/domain/condition/conditionEdits';
 import type { Condition } from '@/domain/records/types';
-import { joinParts } from '@/domain/text/wording';
+import { formatList } from '@/domain/text/wording';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useRecord } from '@/hooks/useRecordEditor';
 
@@ -20,10 +20,7 @@ export function useGraderForm(): GraderForm {
   const hasUnsavedGrade = hasGradeChanges(condition, savedCondition);
   const hasUnsavedNotes = hasPaperChanges(condition, savedCondition);
 
-  const unsavedParts = joinParts(
-    [hasUnsavedGrade && 'the grade', hasUnsavedNotes && 'the notes'],
-    ' and ',
-  );
+  const unsavedParts = formatList([hasUnsavedGrade && 'the grade', hasUnsavedNotes && 'the notes']);
   useLeaveGuard({
     hasUnsavedChanges: hasUnsavedGrade || hasUnsavedNotes,
     message: `Your changes to ${unsavedParts} will be lost. Everything else is already saved.`,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { ErrorNotice } from '@/components/ui/Notice';
 import type { ItemRecord } from '@/domain/records/types';
-import { formatCount, joinParts } from '@/domain/text/wording';
+import { formatCount, formatList, joinParts } from '@/domain/text/wording';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteItems } from '@/hooks/useItems';
 import { useRecord } from '@/hooks/useRecordEditor';
@@ -42,19 +42,18 @@ export function DeleteItemButton(): ReactNode {
 }
 
 function describeDeletion(record: ItemRecord): string {
-  const counts: [count: number, singular: string, plural?: string][] = [
-    [record.photos.length, 'photo'],
-    [record.conservationEntries.length, 'treatment'],
-    [record.comparisons.length, 'comparison'],
-    [record.provenanceEntries.length, 'provenance entry', 'provenance entries'],
-  ];
-  const contents = joinParts(
-    counts.map(([count, singular, plural]) => count > 0 && formatCount(count, singular, plural)),
-    ', ',
+  const countsByNoun = {
+    photo: record.photos.length,
+    treatment: record.conservationEntries.length,
+    comparison: record.comparisons.length,
+    source: record.provenanceEntries.length,
+  };
+  const contents = formatList(
+    Object.entries(countsByNoun).map(([noun, count]) => count > 0 && formatCount(count, noun)),
   );
   return joinParts(
     [
-      `“${record.item.title}” will be deleted for good${contents && `, with its ${contents}`}.`,
+      `“${record.item.title}” will be deleted for good${contents && `, along with ${contents}`}.`,
       record.citationLinks.length > 0 && 'The works it cites stay in your library.',
     ],
     ' ',

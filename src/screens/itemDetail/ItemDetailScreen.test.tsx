@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { getFileNames } from '@/domain/photos/photoFiles';
 import { createCompleteRecord, createPhoto } from '@test/fixtures/records';
+import { getStoredRecord } from '@test/recordActions';
 import { renderApp } from '@test/renderApp';
 import { fillField, openItem, pressButton } from '@test/userActions';
 
@@ -11,7 +12,7 @@ async function openDetail(itemFields = {}, photos = [frontPhoto]) {
   const record = createCompleteRecord(itemFields, { photos });
   const device = await renderApp({ records: [record], settings: { lengthUnit: 'in' } });
   await openItem('Islandia');
-  return { device, getStoredPhotos: () => device.database.records.get(record.item.id).photos };
+  return { device, getStoredPhotos: () => getStoredRecord(device).photos };
 }
 
 it('lists exactly the missing fields', async () => {
@@ -49,6 +50,14 @@ it('expands a collapsed section', async () => {
   await pressButton('Makers');
 
   expect(screen.getByText('Plantin')).toBeOnTheScreen();
+});
+
+it('names what a deletion removes', async () => {
+  await openDetail();
+
+  await pressButton('Delete this sheet');
+
+  expect(screen.getByText(/for good, along with 1 photo and 1 source\.$/)).toBeOnTheScreen();
 });
 
 it('keeps the item when its deletion is cancelled', async () => {

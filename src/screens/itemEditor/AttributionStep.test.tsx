@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { saveComparison, startComparison } from '@test/attributionActions';
+import { startComparison } from '@test/attributionActions';
 import type { FakeDevice } from '@test/fakes/fakeDevice';
 import { createItemRecord } from '@test/fixtures/records';
 import { renderApp } from '@test/renderApp';
@@ -21,7 +21,7 @@ describe('the Attribution step of a new item', () => {
     await pressControl('switch', 'Unsigned or uncertain');
     await pressControl('radio', 'Probable');
     await startComparison('Strapwork frame');
-    await saveComparison();
+    await pressButton('Done');
 
     await pressButton('Save');
 
@@ -32,12 +32,25 @@ describe('the Attribution step of a new item', () => {
     await startComparison('Strapwork frame');
     await pressButton('Add photo of this sheet');
     await pressButton('Camera');
-    await saveComparison();
+    await pressButton('Done');
 
     await pressButton('Cancel');
     await pressButton('Discard');
 
     await waitFor(async () => expect(await device.photoStorage.listFileNames()).toEqual([]));
+  });
+
+  it('does not offer to replace a cartographer that is only spaces', async () => {
+    await startComparison('Strapwork frame');
+    await fillField('Candidate maker', 'Blaeu');
+    await pressButton('Done');
+    await pressControl('tab', 'Makers');
+    await fillField('Cartographer', '  ');
+    await pressControl('tab', 'Attribution');
+
+    await pressButton('Blaeu, 1 inconclusive');
+
+    expect(screen.getByText(/^Blaeu will be recorded as/)).toBeOnTheScreen();
   });
 
   it('marks the unsaved date in the style guide', async () => {

@@ -1,5 +1,5 @@
 import type { FakeDevice } from '@test/fakes/fakeDevice';
-import { getStoredRecord } from '@test/graderActions';
+import { getStoredRecord } from '@test/recordActions';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 

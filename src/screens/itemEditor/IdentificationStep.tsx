@@ -8,8 +8,9 @@ import { CenturyField } from './CenturyField';
 import { DateFields } from './DateFields';
 import { DraftAutocompleteField, DraftTextField } from './ItemFields';
 import { SheetPhotoGrid } from './SheetPhotoGrid';
+import { SimilarItemHint } from './SimilarItemHint';
 import { SizeCard } from './SizeCard';
-import { SimilarItemHint, TitleField } from './TitleField';
+import { TitleField } from './TitleField';
 
 interface IdentificationStepProps {
   focusedField?: RequiredField;

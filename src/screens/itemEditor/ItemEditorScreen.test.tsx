@@ -4,7 +4,7 @@ import { StorageFullError } from '@/domain/errors';
 import { createPickedImage } from '@test/fakes/fakePhotoPicker';
 import { createCompleteRecord } from '@test/fixtures/records';
 import { renderApp, restartApp } from '@test/renderApp';
-import { fillField, pressButton, pressControl } from '@test/userActions';
+import { fillField, flushUpdates, pressButton, pressControl } from '@test/userActions';
 
 const STORAGE_FULL_MESSAGE = 'Could not save — device storage full';
 let device;
@@ -31,6 +31,12 @@ beforeEach(async () => {
 });
 
 describe('fields', () => {
+  it('stores a title with a line break on one line', async () => {
+    await fillField('Title', 'Guiana sive\nAmazonum Regio');
+
+    expect(await saveItem()).toMatchObject({ title: 'Guiana sive Amazonum Regio' });
+  });
+
   it('shows how a typed date is read', async () => {
     await fillField('Year', 'ca. MDXC');
 
@@ -75,6 +81,15 @@ describe('fields', () => {
     await screen.findByText('You may already have this');
 
     expect(await saveItem()).toMatchObject({ title: 'ISLANDIA' });
+  });
+
+  it('previews the similar item without leaving the editor', async () => {
+    await fillField('Title', 'ISLANDIA');
+
+    await pressButton(/^You may already have this/);
+
+    expect(await screen.findByText('Plantin')).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'New Sheet' })).toBeOnTheScreen();
   });
 
   it('does not render another field on a keystroke', async () => {
@@ -125,13 +140,16 @@ describe('Cancel', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Guiana');
   });
 
-  it('closes without a question when the changes were reverted', async () => {
-    await fillField('Title', '');
+  it.each(['', '  '])(
+    'closes without a question when the title is reverted to "%s"',
+    async (title) => {
+      await fillField('Title', title);
 
-    await pressButton('Cancel');
+      await pressButton('Cancel');
 
-    expect(await screen.findByText('1 item')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText('1 item')).toBeOnTheScreen();
+    },
+  );
 
   it('deletes the draft and its photo files on Discard', async () => {
     await addFrontPhoto();
@@ -141,6 +159,57 @@ describe('Cancel', () => {
 
     await waitFor(() => expect(device.photoStorage.files.size).toBe(0));
     expect(device.database.drafts.size).toBe(0);
+  });
+});
+
+describe('while a photo is being imported', () => {
+  let resumeEncoding: () => void;
+
+  beforeEach(() => {
+    const encodeJpeg = device.imageEncoder.encodeJpeg.bind(device.imageEncoder);
+    const resumption = new Promise<void>((resolve) => (resumeEncoding = resolve));
+    device.imageEncoder.encodeJpeg = (...parameters) =>
+      resumption.then(() => encodeJpeg(...parameters));
+  });
+
+  async function startDefectPhotoImport() {
+    await pressControl('tab', 'Condition');
+    await pressButton('Camera');
+  }
+
+  async function finishImport() {
+    resumeEncoding();
+    await flushUpdates();
+  }
+
+  it('delays Save until the photo is in the item', async () => {
+    await startDefectPhotoImport();
+
+    await pressButton('Save');
+    await finishImport();
+
+    expect(findCreatedRecords()).toMatchObject([{ photos: [{ role: 'defect' }] }]);
+  });
+
+  it('leaves no draft and no file after Discard', async () => {
+    await startDefectPhotoImport();
+
+    await pressButton('Cancel');
+    await pressButton('Discard');
+    await finishImport();
+
+    expect(device.database.drafts.size).toBe(0);
+    expect(await device.photoStorage.listFileNames()).toEqual([]);
+  });
+
+  it('keeps the photo sheet open, so that it can show a failure', async () => {
+    device.photoPicker.images = [createPickedImage('corrupt.jpg')];
+    await addFrontPhoto();
+
+    await pressButton('Close');
+    await finishImport();
+
+    expect(screen.getByText('corrupt.jpg could not be read')).toBeOnTheScreen();
   });
 });
 

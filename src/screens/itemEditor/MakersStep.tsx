@@ -24,10 +24,13 @@ export function MakersStep({ focusedField }: { focusedField?: RequiredField }): 
             key={field}
             field={field}
             autoFocus={field === focusedField}
-            hint={`Look for ${IMPRINT_TERMS[field]}`}
+            hint={`On the sheet: ${IMPRINT_TERMS[field]}`}
           />
         ))}
       </Card>
+      <Text variant="secondaryItalic" className="px-4 text-center">
+        No name on the sheet? Mark it as unsigned in the next step.
+      </Text>
       <Text variant="secondaryItalic" className="px-4 text-center">
         D.D. or D.D.D. marks a dedication. The person it honors is not a maker.
       </Text>

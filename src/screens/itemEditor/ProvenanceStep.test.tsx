@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { FakeDevice } from '@test/fakes/fakeDevice';
 import { createItemRecord, createProvenanceEntry } from '@test/fixtures/records';
+import { getStoredRecord } from '@test/recordActions';
 import { renderApp } from '@test/renderApp';
 import { fillField, openItem, pressButton, pressControl } from '@test/userActions';
 
@@ -21,7 +22,7 @@ describe('the Provenance step of a saved item', () => {
   it('stores nothing before Save', async () => {
     await pressButton('Move Fair up');
 
-    expect(device.database.records.get(record.item.id)).toEqual(record);
+    expect(getStoredRecord(device)).toEqual(record);
   });
 
   it('stores the order and the notes on Save', async () => {
@@ -29,7 +30,7 @@ describe('the Provenance step of a saved item', () => {
     await fillField('Attribution notes', 'Latin text on the back');
     await pressButton('Save');
 
-    expect(device.database.records.get(record.item.id)).toMatchObject({
+    expect(getStoredRecord(device)).toMatchObject({
       provenanceEntries: [{ source: 'Fair' }, { source: 'Auction' }],
       notes: { attributionNotes: 'Latin text on the back' },
     });

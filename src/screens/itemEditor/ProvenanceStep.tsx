@@ -32,17 +32,14 @@ export function ProvenanceStep(): ReactNode {
 /** Reorders with buttons, because a draggable list must be the scroll container of its screen. */
 function DraftProvenanceCard(): ReactNode {
   const entries = useDraftValue((draft) => draft.record.provenanceEntries);
-  const isNewItem = useDraftValue((draft) => draft.isNewItem);
-  const [editedEntry, setEditedEntry] = useState<Partial<ProvenanceEntry> | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedEntry, setEditedEntry] = useState<ProvenanceEntry | null>(null);
   const hasEntries = entries.length > 0;
   const lastIndex = entries.length - 1;
 
   return (
     <Card>
-      <ProvenanceHeader
-        hasEntries={hasEntries}
-        onAdd={() => setEditedEntry({ isAcquisition: isNewItem && !hasEntries })}
-      />
+      <ProvenanceHeader hasEntries={hasEntries} onAdd={() => setIsAdding(true)} />
       {hasEntries && (
         <View className="-my-1">
           {entries.map((entry, index) => (
@@ -57,6 +54,7 @@ function DraftProvenanceCard(): ReactNode {
           ))}
         </View>
       )}
+      {isAdding && <ProvenanceEntrySheet onClose={() => setIsAdding(false)} />}
       {editedEntry && (
         <ProvenanceEntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />
       )}

@@ -3,10 +3,10 @@ import { Pressable, View } from 'react-native';
 
 import { AddPhotoTile } from '@/components/photos/AddPhotoTile';
 import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { PhotoLimitText } from '@/components/photos/PhotoLimitText';
 import { PhotoSourceSheet } from '@/components/photos/PhotoSourceSheet';
 import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { Thumbnail } from '@/components/photos/Thumbnail';
-import { Text } from '@/components/ui/Text';
 import {
   findSheetPhoto,
   getSheetPhotos,
@@ -61,9 +61,7 @@ export function SheetPhotoGrid(): ReactNode {
         {photos.filter((photo) => photo.role === 'detail').map(renderPhoto)}
         {renderAddTile('detail')}
       </PhotoGrid>
-      {isAtLimit && (
-        <Text variant="secondary">{`This sheet already has ${MAX_PHOTOS_PER_ITEM} photos. Delete one to add another.`}</Text>
-      )}
+      {isAtLimit && <PhotoLimitText />}
       {addedRole && <PhotoSourceSheet role={addedRole} onClose={() => setAddedRole(null)} />}
       {viewedPhotoId !== null && (
         <PhotoViewer

@@ -15,11 +15,17 @@ export interface DraftEditor extends Required<RecordEditor> {
   flushAutosave(): void;
   cancelAutosave(): void;
   hasStoredDraft(): boolean;
+  waitForPhotoTasks(): Promise<unknown>;
+  /** Stops every later write, so that a running photo task cannot store a discarded draft again. */
+  markDiscarded(): void;
+  isDiscarded(): boolean;
 }
 
 export function createDraftEditor(context: ServiceContext, store: EditorStore): DraftEditor {
   let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let isStored = false;
+  let isDiscarded = false;
+  const photoTasks: Promise<unknown>[] = [];
 
   function cancelAutosave(): void {
     clearTimeout(timeoutId);
@@ -28,6 +34,7 @@ export function createDraftEditor(context: ServiceContext, store: EditorStore): 
 
   async function persistDraft(): Promise<void> {
     cancelAutosave();
+    if (isDiscarded) return;
     isStored = true;
     await context.repositories.drafts.putDraft(store.getState().draft);
   }
@@ -48,7 +55,8 @@ export function createDraftEditor(context: ServiceContext, store: EditorStore): 
   async function applyUpdate(update: RecordUpdate): Promise<void> {
     const previous = store.getState().draft.record;
     const record = update(previous);
-    assertPhotoLimit(record);
+    // A recovered draft can exceed the limit, and must still allow the deletions that fix it.
+    if (record.photos.length > previous.photos.length) assertPhotoLimit(record);
     setRecord(record);
     if (record.photos === previous.photos) return;
 
@@ -70,5 +78,11 @@ export function createDraftEditor(context: ServiceContext, store: EditorStore): 
     flushAutosave,
     cancelAutosave,
     hasStoredDraft: () => isStored,
+    registerPhotoTask: (task) => photoTasks.push(task),
+    waitForPhotoTasks: () => Promise.allSettled(photoTasks),
+    markDiscarded() {
+      isDiscarded = true;
+    },
+    isDiscarded: () => isDiscarded,
   };
 }

@@ -38,7 +38,7 @@ export function useEditorSession({ draft, isRecovered }: LoadedDraft): EditorSes
     hasUnsavedChanges: useStore(store, (state) => hasDraftChanges(state.draft, getToday(context))),
     message: describeDraftLoss(draft),
     onDiscard() {
-      editor.cancelAutosave();
+      editor.markDiscarded();
       discardDraft(itemId);
     },
   });
@@ -58,6 +58,8 @@ export function useEditorSession({ draft, isRecovered }: LoadedDraft): EditorSes
 
   async function saveAndClose(): Promise<void> {
     await runAction(async () => {
+      await editor.waitForPhotoTasks();
+      if (editor.isDiscarded()) return;
       editor.cancelAutosave();
       try {
         await saveDraft(store.getState().draft);

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { StorageFullError } from '@/domain/errors';
@@ -15,6 +15,7 @@ import {
   openProvenance,
   suppressDraggableListWarnings,
 } from '@test/provenanceActions';
+import { getStoredRecord } from '@test/recordActions';
 import { renderApp } from '@test/renderApp';
 import { fillField, flushUpdates, pressButton } from '@test/userActions';
 
@@ -40,10 +41,6 @@ beforeEach(async () => {
   await openProvenance('Islandia');
 });
 
-function getStoredRecord() {
-  return device.database.records.get(record.item.id)!;
-}
-
 describe('provenance entries', () => {
   it('shows an edited entry in the list', async () => {
     await pressButton('Auction');
@@ -59,7 +56,7 @@ describe('provenance entries', () => {
     await pressButton('Delete this source');
     await pressButton('Delete');
 
-    expect(getStoredRecord().provenanceEntries).toMatchObject([{ source: 'Fair' }]);
+    expect(getStoredRecord(device).provenanceEntries).toMatchObject([{ source: 'Fair' }]);
   });
 
   it('shows an error for a price that is no amount', async () => {
@@ -100,14 +97,24 @@ describe('citation links', () => {
     await pressButton('Add a citation');
     await pressButton(/^Maps of Iceland/);
 
-    expect(getStoredRecord().citationLinks).toContainEqual(createCitationLink(unlinkedCitation));
+    expect(getStoredRecord(device).citationLinks).toContainEqual(
+      createCitationLink(unlinkedCitation),
+    );
+  });
+
+  it('does not offer a citation that is already linked', async () => {
+    await pressButton('Add a citation');
+
+    const picker = within(screen.getByLabelText('Cite a Work'));
+    await picker.findByText('Maps of Iceland');
+    expect(picker.queryByText('The Mapping of the World')).not.toBeOnTheScreen();
   });
 
   it('adds a standard reference to the library when it is picked', async () => {
     await pressButton('Add a citation');
     await pressButton(/^Ortelius Atlas Maps/);
 
-    const { citationId } = getStoredRecord().citationLinks[1];
+    const { citationId } = getStoredRecord(device).citationLinks[1];
     expect(device.database.citations.get(citationId)?.work).toBe('Ortelius Atlas Maps');
   });
 
@@ -149,7 +156,7 @@ describe('valuation', () => {
     await fillField('Value', 'EUR 9.000');
     await pressButton('Save');
 
-    expect(getStoredRecord().item.valuation).toEqual({
+    expect(getStoredRecord(device).item.valuation).toEqual({
       amountMinor: 900_000,
       currency: 'EUR',
       date: expect.stringContaining('November 2026'),
@@ -168,13 +175,13 @@ describe('typed notes', () => {
   }
 
   it('are not written on a keystroke', () => {
-    expect(getStoredRecord().notes.remarks).toBeNull();
+    expect(getStoredRecord(device).notes.remarks).toBeNull();
   });
 
   it('are saved when the field loses focus', async () => {
     await blurRemarks();
 
-    expect(getStoredRecord().notes.remarks).toBe(REMARKS);
+    expect(getStoredRecord(device).notes.remarks).toBe(REMARKS);
   });
 
   it('are saved when the app goes to the background', async () => {
@@ -185,7 +192,7 @@ describe('typed notes', () => {
     });
     await flushUpdates();
 
-    expect(getStoredRecord().notes.remarks).toBe(REMARKS);
+    expect(getStoredRecord(device).notes.remarks).toBe(REMARKS);
   });
 
   it('show in Detail after leaving the screen', async () => {
@@ -208,6 +215,6 @@ describe('typed notes', () => {
     await blurRemarks();
     await pressButton('Save notes again');
 
-    expect(getStoredRecord().notes.remarks).toBe(REMARKS);
+    expect(getStoredRecord(device).notes.remarks).toBe(REMARKS);
   });
 });

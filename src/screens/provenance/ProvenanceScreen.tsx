@@ -14,7 +14,6 @@ import { DraggableProvenanceList } from './DraggableProvenanceList';
 import { SavedNotesCard } from './SavedNotesCard';
 
 const SCREEN_TITLE = SECTION_HEADINGS.provenance.title;
-const NEW_ENTRY: Partial<ProvenanceEntry> = {};
 
 export function ProvenanceScreen({ route }: ScreenProps<'Provenance'>): ReactNode {
   const { itemId, startsWithNewEntry = false } = route.params;
@@ -27,18 +26,20 @@ export function ProvenanceScreen({ route }: ScreenProps<'Provenance'>): ReactNod
 
 function ProvenanceContent({ startsWithNewEntry }: { startsWithNewEntry: boolean }): ReactNode {
   const { item, provenanceEntries, citationLinks } = useRecord();
-  const [editedEntry, setEditedEntry] = useState(startsWithNewEntry ? NEW_ENTRY : null);
+  const [isAdding, setIsAdding] = useState(startsWithNewEntry);
+  const [editedEntry, setEditedEntry] = useState<ProvenanceEntry | null>(null);
   return (
     <Screen title={SCREEN_TITLE}>
       <DraggableProvenanceList
         storedEntries={provenanceEntries}
-        onAdd={() => setEditedEntry(NEW_ENTRY)}
+        onAdd={() => setIsAdding(true)}
         onEdit={setEditedEntry}
       >
         <CitationsCard citationLinks={citationLinks} />
         <SavedNotesCard />
         <ValuationCard valuation={item.valuation} />
       </DraggableProvenanceList>
+      {isAdding && <ProvenanceEntrySheet onClose={() => setIsAdding(false)} />}
       {editedEntry && (
         <ProvenanceEntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />
       )}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { NotesCard } from '@/components/provenance/NotesCard';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { ErrorNotice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 
 import { useNotesAutosave } from './useNotesAutosave';
 
@@ -17,7 +18,11 @@ export function SavedNotesCard(): ReactNode {
   return (
     <NotesCard notes={notes} onChange={setFields} onFocusChange={handleFocusChange}>
       <ErrorNotice message={errorMessage} />
-      {!!errorMessage && <LinkButton label="Save notes again" onPress={saveNotes} />}
+      {errorMessage ? (
+        <LinkButton label="Save notes again" onPress={saveNotes} />
+      ) : (
+        <Text variant="secondaryItalic">Notes are saved automatically.</Text>
+      )}
     </NotesCard>
   );
 }
