@@ -2,12 +2,12 @@ import type { Field } from './fields';
 
 /**
  * The usual headings of each field besides its label, comma-separated, most specific first. Case,
- * accents, punctuation, word order, a unit and a currency do not matter.
+ * accents, punctuation, word order, a unit and a currency do not matter. "245$a" is a MARC subfield.
  */
 export const HEADING_NAMES: Partial<Record<Field, string>> = {
   title: `titles, short title, main title, title proper, titel, kartentitel, kurztitel, titre,
     intitulé, titolo, título, títol, tittel, tytuł, název, cím, otsikko, nimeke, başlık, название,
-    заглавие, τίτλος, 标题, 題名, 题名, タイトル, 제목`,
+    заглавие, τίτλος, 标题, 題名, 题名, タイトル, 제목, 245$a`,
   fullTitle: `full title, long title, complete title, title as printed, original title,
     volledige titel, vollständiger titel, titre complet, titolo completo, título completo`,
   date: `publication date, date published, date issued, issue date, pub date, publication year,
@@ -16,19 +16,20 @@ export const HEADING_NAMES: Partial<Record<Field, string>> = {
     creation date, date created, year created, datering, jaar, jaartal, jaar van uitgave, datum,
     datierung, jahr, erscheinungsjahr, entstehungszeit, année, année de publication, datation,
     date d'édition, année d'édition, anno, datazione, data, fecha, año, fecha de publicación,
-    año de publicación, år, årtal, årstall, rok, rok wydania, év, vuosi, год, дата, 年代, 年份, 年`,
+    año de publicación, år, årtal, årstall, rok, rok wydania, év, vuosi, год, дата, 年代, 年份, 年,
+    260$c, 264$c`,
   era: 'century, period, eeuw, periode, jahrhundert, epoche, siècle, époque, secolo, siglo, século',
   cartographer: `cartographers, mapmaker, map maker, mapmakers, maker, makers, creator, creators,
     author, authors, main author, artist, surveyor, surveyed by, drawn by, made by, created by,
     draftsman, draughtsman, geographer, by, cartograaf, kaartmaker, vervaardiger, tekenaar, auteur,
     kartograph, kartograf, autor, urheber, verfasser, künstler, cartographe, créateur, cartografo,
     autore, creador, criador, författare, upphovsman, forfatter, tekijä, szerző, картограф, автор,
-    作者, 著者`,
+    作者, 著者, 100$a`,
   engraver: `engravers, engraved by, etcher, lithographer, graveur, stecher, kupferstecher, incisore,
     grabador, gravador, gravör, rytownik, гравёр`,
   publisher: `publishers, published by, issued by, pub, publ, imprint, uitgever, uitgeverij, verleger,
     verlag, herausgeber, éditeur, editore, editor, editorial, editora, utgivare, förlag, udgiver,
-    utgiver, wydawca, vydavatel, издатель, 出版者, 出版社`,
+    utgiver, wydawca, vydavatel, издатель, 出版者, 出版社, 260$b, 264$b`,
   printingHouse: `printer, printers, printed by, press, print shop, drukker, drukkerij, drucker,
     druckerei, imprimeur, imprimerie, stampatore, tipografia, impresor, imprenta, impressor`,
   grade: `condition grade, grading, condition, cond, overall condition, conditie, toestand, zustand,
@@ -70,7 +71,7 @@ export const HEADING_NAMES: Partial<Record<Field, string>> = {
     dimension, dims, measurements, measurement, physical description, physical dimensions,
     afmetingen, afmeting, maat, maten, bildgröße, plattengröße, größe, groesse, maße, abmessungen,
     taille, mesures, dimensioni, misure, dimensiones, medidas, tamaño, dimensões, tamanho, storlek,
-    mått, størrelse, mål, wymiary, rozměry, размер, размеры, 尺寸`,
+    mått, størrelse, mål, wymiary, rozměry, размер, размеры, 尺寸, 300$c`,
   imageHeight: 'plate height',
   imageWidth: 'plate width',
   sheetSize: `sheet dimensions, paper size, paper dimensions, bladmaat, bladformaat, blattgröße,
@@ -96,7 +97,7 @@ export const HEADING_NAMES: Partial<Record<Field, string>> = {
     rangement, collocazione, ubicazione, ubicación, placering`,
   languages: `legend languages, language, languages, lang, language code, text language, taal, talen,
     sprache, sprachen, langue, langues, lingua, lingue, idioma, idiomas, lengua, språk, sprog, język,
-    jazyk, kieli, язык, 语言, 言語`,
+    jazyk, kieli, язык, 语言, 言語, 041$a`,
   projection: 'projectie, projektion, proiezione, proyección, projeção',
   printingTechnique: `printing technique, printing method, printing process, print type, process,
     medium, techniek, technik, drucktechnik, procédé, tecnica, teknik, technika, техника`,
@@ -106,7 +107,7 @@ export const HEADING_NAMES: Partial<Record<Field, string>> = {
   publicationPlace: `place published, pub place, city of publication, place printed, printing place,
     where published, plaats van uitgave, erscheinungsort, verlagsort, druckort, lieu de publication,
     lieu d'édition, luogo di pubblicazione, luogo di stampa, lugar de publicación,
-    local de publicação, miejsce wydania`,
+    local de publicação, miejsce wydania, 260$a, 264$a`,
   sourceAtlas: 'atlas, from atlas, atlas title, source work, parent work, taken from, atlante',
   editionStatement: `edition, edition state, plate state, editie, uitgave, druk, ausgabe, edizione,
     edición, edição, wydanie, издание`,
@@ -151,6 +152,12 @@ export const AMBIGUOUS_HEADING_NAMES: { field: Field; names: string; cellPattern
       /^(?:\d\d?\W+){0,2}(?:[a-z]+\W+(?:\d\d?\W+)?)?(?:19[3-9]|20\d)\d\b|^\d\d?\/\d\d?\//i,
   },
   { field: 'price', names: 'amount, purchase, spent, bedrag, betrag, montant', cellPattern: /\d/ },
+  {
+    field: 'sourceAtlas',
+    names: 'source, from, bron, quelle',
+    cellPattern:
+      /\b(?:atlas|atlante|theatrum|theatre|(?:geo|cosmo|topo)graphia|britannia|civitates|voyages?)\b/i,
+  },
   {
     field: 'seller',
     names: 'bought at, purchased at, acquired at, source, from, auction, bron, quelle',

@@ -13,6 +13,7 @@ import {
   type TableContext,
 } from './rowReader';
 import { countFilledCells, listHeaderCandidates, type Row, type Table } from './table';
+import { isTotalLabel } from './totalLabel';
 import { createRowWarning, type ImportWarning, type RowWarningCode } from './warnings';
 
 /** What an import would do. Nothing is written to make one. */
@@ -35,7 +36,6 @@ export interface ExistingKeys {
 
 /** A row above the header with no more cells than this is a caption: "Exported, 4 May 2026". */
 const MAX_CAPTION_CELL_COUNT = 2;
-const TOTAL_LABEL = /^(?:(?:grand |sub-?)?totals?|sum|totaal|totale|summe|gesamt):?$/i;
 const PUNCTUATION_ONLY = /^[-=_*#`~.]+$/;
 
 function createTableContext(
@@ -51,6 +51,13 @@ function createTableContext(
   return { ...defaults, headerRow: table.headerRow, columns, columnsByTarget, answers };
 }
 
+/** Uses the median too, because some programs end each row but the header with a delimiter. */
+function getUsualCellCount({ headerRow, rows }: Table): number {
+  const cellCounts = rows.map((row) => row.rawCellCount).sort((a, b) => a - b);
+  const medianCount = cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
+  return Math.max(headerRow?.rawCellCount ?? 0, medianCount);
+}
+
 function listRowsAboveHeader({ worksheet, headerRow }: Table): Row[] {
   return listHeaderCandidates(worksheet).filter(
     (row) =>
@@ -64,7 +71,8 @@ function findSkipReason(reader: RowReader): RowWarningCode | null {
   if (title === '') return 'missingTitle';
   if (reader.getExportedItemId()) return null;
   if (cells.every((cell) => cell === '' || PUNCTUATION_ONLY.test(cell))) return 'missingTitle';
-  if (TOTAL_LABEL.test(title)) return 'totalRow';
+  // The label can also be in the first column, with the item count in place of a title.
+  if (isTotalLabel(title) || isTotalLabel(`${cells[0]} ${title}`)) return 'totalRow';
   return isEqual(cells, reader.context.headerRow?.cells) ? 'repeatedHeader' : null;
 }
 
@@ -79,12 +87,14 @@ export class ImportPlanBuilder {
   private readonly skippedRowWarnings: ImportWarning[];
   private readonly context: TableContext;
   private readonly existingKeys: ExistingKeys;
+  private readonly usualCellCount: number;
   private readonly occurrenceCounts = new Map<string, number>();
   private readonly claimedItemIds = new Set<string>();
 
   constructor(setup: ImportSetup, defaults: ImportDefaults, existingKeys: ExistingKeys) {
     this.context = createTableContext(setup, defaults);
     this.existingKeys = existingKeys;
+    this.usualCellCount = getUsualCellCount(setup.table);
     this.skippedRowWarnings = listRowsAboveHeader(setup.table).map((row) =>
       createRowWarning(row, 'aboveHeader'),
     );
@@ -107,9 +117,7 @@ export class ImportPlanBuilder {
       return;
     }
 
-    if (context.headerRow && row.cells.length > context.headerRow.cells.length) {
-      plan.warnings.push(createRowWarning(row, 'extraCells'));
-    }
+    if (this.hasExtraCells(row)) plan.warnings.push(createRowWarning(row, 'extraCells'));
     plan.records.push(readRecord(reader, itemId, rowHash));
     plan.warnings.push(...reader.warnings);
     plan.ambiguousCells = { ...reader.ambiguousCells, ...plan.ambiguousCells };
@@ -117,6 +125,13 @@ export class ImportPlanBuilder {
 
   getPlan(): ImportPlan {
     return { ...this.plan, warnings: this.skippedRowWarnings.concat(this.plan.warnings) };
+  }
+
+  /** An unquoted "Blaeu, Joan" shifts the later cells, of which the last can be empty. */
+  private hasExtraCells(row: Row): boolean {
+    const { headerRow } = this.context;
+    if (!headerRow) return false;
+    return row.cells.length > headerRow.cells.length || row.rawCellCount > this.usualCellCount;
   }
 
   /** The occurrence index keeps identical rows of one table apart. */

@@ -29,6 +29,8 @@ const HEADING_UNITS: [SizeUnit, RegExp][] = [
   ['cm', /\b(?:cm|centimet\w+)\b/],
   ['in', /\b(?:ins?|inch|inches|zoll)\b/],
 ];
+/** As in `Height (")`, but not the end of a quoted word. */
+const INCH_MARK = /(?:^|[ ([])["”″][)\]]?$/;
 const HEIGHT = '(?:h|height|hoogte|hohe|hauteur|altezza|alto)';
 const WIDTH = '(?:w|b|l|width|breedte|breite|largeur|larghezza|ancho)';
 const HEADING_ORDERS: [DimensionOrder, RegExp][] = [
@@ -69,7 +71,7 @@ function inferDayMonthOrder(
 
 /** Returns the unit that a heading or a cell of a unit column names. */
 export function findNamedUnit(text: string): SizeUnit | undefined {
-  return findInHeading(text, HEADING_UNITS);
+  return findInHeading(text.replace(INCH_MARK, ' in'), HEADING_UNITS);
 }
 
 function inferSizeUnit({ heading, samples }: Column): SizeUnit | undefined {

@@ -78,3 +78,31 @@ it('unmaps the column that had a newly assigned field', () => {
 it('lets several columns be omitted', () => {
   expect(assignTarget(['omitted', 'date'], 1, 'omitted')).toEqual(['omitted', 'omitted']);
 });
+
+it.each(['Year', 'Pub. Date', 'Published'])(
+  'reads a Date of recent days as the purchase date when %s dates the item',
+  (heading) => {
+    expect(proposeTargets({ Date: '12/03/2015', [heading]: '1676' })).toEqual([
+      'purchaseDate',
+      'date',
+    ]);
+  },
+);
+
+it('reads a Date of recent days as that of the item when no other column dates it', () => {
+  expect(proposeTargets({ Date: '1985-03-12' })).toEqual(['date']);
+});
+
+it.each([
+  ['Theatrum Orbis Terrarum', 'sourceAtlas'],
+  ['Geographicus', 'seller'],
+])('maps a Source of "%s" to %s', (sample, expectedTarget) => {
+  expect(proposeTargets({ Source: sample })).toEqual([expectedTarget]);
+});
+
+it('maps MARC subfields', () => {
+  expect(proposeTargets({ '100$a': 'Blaeu', '260 $c': '[1635?]' })).toEqual([
+    'cartographer',
+    'date',
+  ]);
+});

@@ -1,9 +1,14 @@
 import { EXPORT_ONLY_FIELDS, FIELDS, type ColumnMapping, type ColumnTarget } from './fields';
-import { matchHeading } from './matchHeading';
+import { matchHeading, type HeadingMatch } from './matchHeading';
 import type { Column } from './table';
 
 /** Ranks an empty column after every column that has values. */
 const EMPTY_COLUMN_RANK = 10_000;
+/** Ranks a column of recent days after every other column that has values. */
+const RECENT_DAYS_RANK = 5000;
+const BARE_DATE_HEADING = /^(?:date|datum|data|fecha):?$/i;
+/** A day since 1970: "12/03/2015", "25-May-19", "2015-03-12". */
+const RECENT_DAY = /^\d\d?\W+\w+\W+(?:19[7-9]|20\d|\d)\d$|^(?:19[7-9]|20\d)\d-\d\d-\d\d$/;
 /** Words, as opposed to a number, a code or a URL. */
 const TITLE_LIKE_TEXT = /^(?!http)(?:\D{4,}$|.*[^\d\s]{3} )/;
 
@@ -16,15 +21,26 @@ function canHoldTitles(column: Column): boolean {
   return isMostlyDistinct && matchesMostCells(column, TITLE_LIKE_TEXT);
 }
 
+function matchColumn(column: Column): HeadingMatch[] {
+  // In a list of purchases, "Date" is that of the purchase if another column dates the item.
+  if (BARE_DATE_HEADING.test(column.heading) && matchesMostCells(column, RECENT_DAY)) {
+    return [
+      { field: 'date', rank: RECENT_DAYS_RANK },
+      { field: 'purchaseDate', rank: RECENT_DAYS_RANK + 1 },
+    ];
+  }
+  return matchHeading(column.heading).filter(
+    ({ cellPattern }) => !cellPattern || matchesMostCells(column, cellPattern),
+  );
+}
+
 function mapByHeadings(columns: Column[]): ColumnMapping {
   const candidates = columns.flatMap((column, columnIndex) =>
-    matchHeading(column.heading)
-      .filter(({ cellPattern }) => !cellPattern || matchesMostCells(column, cellPattern))
-      .map(({ field, rank }) => ({
-        field,
-        columnIndex,
-        rank: column.samples.length === 0 ? rank + EMPTY_COLUMN_RANK : rank,
-      })),
+    matchColumn(column).map(({ field, rank }) => ({
+      field,
+      columnIndex,
+      rank: column.samples.length === 0 ? rank + EMPTY_COLUMN_RANK : rank,
+    })),
   );
   candidates.sort((a, b) => a.rank - b.rank || a.columnIndex - b.columnIndex);
 

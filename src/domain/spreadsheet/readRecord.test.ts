@@ -201,3 +201,16 @@ describe('languages', () => {
     });
   });
 });
+
+it('reads an inch mark in a heading as the unit of its column', async () => {
+  const { record } = await planRows({ 'Height (")': '10' });
+
+  expect(record.item.imageHeightMm).toBe(254);
+});
+
+it.each([
+  ['[17..]', 1700, 1799],
+  ['[176.]', 1760, 1769],
+])('reads the periods of %s as unknown digits', async (text, yearFrom, yearTo) => {
+  expect((await planRows({ Date: text })).record.item).toMatchObject({ yearFrom, yearTo });
+});

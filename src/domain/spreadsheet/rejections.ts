@@ -21,7 +21,7 @@ const REJECTION_MESSAGES = {
   unpackedTooLarge: `This workbook unpacks to more than ${MAX_UNPACKED_BYTES / BYTES_PER_MEGABYTE} MB. ${SPLIT_FILE}`,
   tooManyRows: `This file has more than ${formatInteger(MAX_ROW_COUNT)} rows. ${SPLIT_FILE}`,
   tooManyColumns: `This file has more than ${MAX_COLUMN_COUNT} columns. Delete those that you don’t need.`,
-  noRows: 'This file has no rows to import. It needs column names, then one row for each sheet.',
+  noRows: 'This file has no rows to import. It needs column names, then one row for each item.',
   noTitleColumn: 'No column holds titles. Name the column that does “Title”.',
 };
 

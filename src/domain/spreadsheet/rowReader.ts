@@ -30,8 +30,8 @@ export type AmbiguousCells = Partial<Record<Ambiguity, CellReference>>;
 export const UNREADABLE: ParseResult<never> = createParseError('unreadable');
 
 const ITEM_ID = /^[\w-]{1,64}$/;
-/** Marks a cell as empty, so it needs no warning. */
-const PLACEHOLDER = /^(?:[-–—?]+|n\/?a|none|null|unknown)$/i;
+/** Marks a cell as empty, so it needs no warning. Excel's accounting format shows 0 as "$ -". */
+const PLACEHOLDER = /^(?:[$€£]?\s*[-–—?]+\s*€?|n\/?a|none|null|unknown)$/i;
 
 /** A warning words the cause from `code`, so the error has no message for a form. */
 export function createParseError(code: string): ParseResult<never> {

@@ -5,6 +5,8 @@ export interface Row {
   rowNumber: number;
   /** Cleaned text. The last cell is not empty. */
   cells: string[];
+  /** The number of cells in the file, including trailing empty ones. */
+  rawCellCount: number;
 }
 
 export interface Worksheet {

@@ -27,7 +27,7 @@ describe('cells that fit no field', () => {
   });
 
   it('does not warn of a placeholder', async () => {
-    expect((await planRows({ Paid: 'n/a', Size: '-' })).warnings).toEqual([]);
+    expect((await planRows({ Paid: 'n/a', Size: '-', Value: '$ -' })).warnings).toEqual([]);
   });
 
   it('keeps the date of a valuation that has no amount', async () => {
@@ -40,6 +40,18 @@ describe('cells that fit no field', () => {
     const { warnings } = await planFile('Title,Maker\nIslandia,Ortelius, Abraham');
 
     expect(warnings).toMatchObject([{ rowNumber: 2, code: 'extraCells' }]);
+  });
+
+  it('warns of a shifted row whose last cell is empty', async () => {
+    const { warnings } = await planFile(
+      'Title,Maker,Engraver\nIslandia,Ortelius,\nGuiana,Blaeu, Joan,',
+    );
+
+    expect(warnings).toMatchObject([{ rowNumber: 3, code: 'extraCells' }]);
+  });
+
+  it('does not warn when every row ends with a delimiter', async () => {
+    expect((await planFile('Title,Maker\nIslandia,Ortelius,\nGuiana,Blaeu,')).warnings).toEqual([]);
   });
 });
 
@@ -71,11 +83,23 @@ describe('rows that are no item', () => {
     [',Blaeu', 'missingTitle'],
     ['-----', 'missingTitle'],
     ['Total,', 'totalRow'],
+    ['TOTAL (5 maps),', 'totalRow'],
+    ['Gesamtwert der Sammlung,', 'totalRow'],
     ['Title,Maker', 'repeatedHeader'],
   ])('reports %j by its row number', async (line, code) => {
     const plan = await planFile(`Title,Maker\n"Islandia\nSecond line",Ortelius\n\n${line}`);
 
     expect(plan).toMatchObject({ records: [{}], warnings: [{ rowNumber: 4, code }] });
+  });
+
+  it('reports totals whose label is in the first column', async () => {
+    const { warnings } = await planFile('No,Title\n1,Islandia\nTotal,1');
+
+    expect(warnings).toMatchObject([{ rowNumber: 3, code: 'totalRow' }]);
+  });
+
+  it('imports a title that only begins like a total', async () => {
+    expect((await planRows({ Title: 'Total Eclipse of the Sun' })).records).toHaveLength(1);
   });
 
   it('reports data above the header', async () => {

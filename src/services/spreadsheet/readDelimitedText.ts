@@ -67,7 +67,8 @@ function parseRows(text: string, delimiter: string, quoteChar: string): ParsedRo
         result.malformedRowNumber = rowNumber;
         parser.abort();
       }
-      if (cells.some((cell) => cell !== '')) result.rows.push({ rowNumber, cells });
+      if (cells.some((cell) => cell !== ''))
+        result.rows.push({ rowNumber, cells, rawCellCount: cells.length });
       if (result.rows.length > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT) {
         throw createRejection('tooManyRows');
       }

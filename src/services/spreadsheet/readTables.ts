@@ -27,11 +27,11 @@ async function readWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
 
 async function cleanRows(rawRows: Row[], options: TaskOptions): Promise<Row[]> {
   const rows: Row[] = [];
-  function addRow({ rowNumber, cells: rawCells }: Row): void {
-    const cells = rawCells.map(cleanCellText);
+  function addRow(rawRow: Row): void {
+    const cells = rawRow.cells.map(cleanCellText);
     while (cells.at(-1) === '') cells.pop();
     if (cells.length > MAX_COLUMN_COUNT) throw createRejection('tooManyColumns');
-    if (cells.length > 0) rows.push({ rowNumber, cells });
+    if (cells.length > 0) rows.push({ ...rawRow, cells });
   }
   await forEachInTimeSlices(rawRows, addRow, options);
   return rows;
@@ -39,7 +39,7 @@ async function cleanRows(rawRows: Row[], options: TaskOptions): Promise<Row[]> {
 
 /**
  * Returns a table for each worksheet that has data, and at least one. The content decides the
- * format, not the file name. Rejects only with FileRejectedError.
+ * format, not the file name. Rejects only with FileRejectedError or TaskCancelledError.
  */
 export async function readTables(bytes: Uint8Array, options: TaskOptions = {}): Promise<Table[]> {
   assertFileSize(bytes.length);

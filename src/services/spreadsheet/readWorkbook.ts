@@ -63,7 +63,11 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Worksheet[]> {
     const sheets = await readXlsxFile(zipSync(entries, { level: 0 }));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
-      rows: data.map((cells, index) => ({ rowNumber: index + 1, cells: cells.map(formatCell) })),
+      rows: data.map((cells, index) => ({
+        rowNumber: index + 1,
+        cells: cells.map(formatCell),
+        rawCellCount: cells.length,
+      })),
     }));
   } catch (error) {
     throw error instanceof FileRejectedError ? error : createRejection('unreadableWorkbook', error);
