@@ -107,3 +107,15 @@ test('the app requests only its own static files', async ({ app, context, page, 
 
   expect([...requestKinds]).toEqual([`GET ${baseURL}`]);
 });
+
+test('a 320 pt phone chooses the reminder day from a list', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.openScenario('empty');
+  await app.pressButton('Settings');
+  await app.pressControl('switch', 'Data-gap reminders');
+
+  await app.pressButton(/^Reminder day/);
+  await app.pressControl('radio', 'Friday');
+
+  await expect(app.findByRole('button', 'Reminder day: Friday')).toBeVisible();
+});

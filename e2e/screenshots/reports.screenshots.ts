@@ -17,6 +17,18 @@ async function growCollection(app: PreviewApp, itemCount: number) {
     const { repositories, photoStorage } = window.preview;
     const { records } = await repositories.collection.readCollection();
     const samples = records.filter((record) => record.photos.length > 0);
+    // Reduced to the printed size once, so that the report does not resample each copy.
+    const thumbnails = await Promise.all(
+      samples.map(async ({ photos }) => {
+        const bytes = await photoStorage.readFile(photos[0].thumbnailName);
+        const image = await createImageBitmap(new Blob([new Uint8Array(bytes)]));
+        const scale = 160 / Math.max(image.width, image.height);
+        const canvas = new OffscreenCanvas(image.width * scale, image.height * scale);
+        canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
+        const blob = await canvas.convertToBlob({ type: 'image/jpeg' });
+        return new Uint8Array(await blob.arrayBuffer());
+      }),
+    );
     const copies = [];
     for (let index = records.length; index < totalCount; index++) {
       const sample = samples[index % samples.length];
@@ -26,8 +38,7 @@ async function growCollection(app: PreviewApp, itemCount: number) {
         fileName: `${id}.jpg`,
         thumbnailName: `${id}.thumb.jpg`,
       };
-      const thumbnailBytes = await photoStorage.readFile(sample.photos[0].thumbnailName);
-      await photoStorage.writeFile(photo.thumbnailName, thumbnailBytes);
+      await photoStorage.writeFile(photo.thumbnailName, thumbnails[index % samples.length]);
       const item = { ...sample.item, id, inventoryNumber: id };
       copies.push({ ...sample, item, photos: [photo], comparisons: [] });
     }
@@ -105,7 +116,7 @@ test('inventory of 400 items', async ({ app }) => {
   await app.pressControl('switch', 'Valuations');
   await app.pressControl('switch', 'Prices paid');
   const reportCapture = captureReport(app, 'inventory-400');
-  await app.findText(/Preparing picture/).waitFor();
+  await app.findText('Making your PDF').waitFor();
   await app.captureScreen('inventory-progress');
   await reportCapture;
 });

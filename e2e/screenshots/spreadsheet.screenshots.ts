@@ -42,6 +42,7 @@ test('import', async ({ app }) => {
   await openImport(app);
   await app.captureAllWidths('import-choose');
   await chooseFile(app, 'Maps.csv', Buffer.from('Title\nÎle de France', 'latin1'));
+  await app.findText('Nothing was imported').waitFor();
   await app.captureScreen('import-refused');
   await chooseFile(app, 'My maps.xlsx', COLLECTOR_WORKBOOK);
   await app.findByRole('button', 'Import 4 items').waitFor();

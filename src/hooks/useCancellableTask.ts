@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { TaskCancelledError } from '@/services/backup/progressTracker';
-import type { TaskOptions } from '@/services/timeSlicing';
+import type { ServiceContext } from '@/services/serviceContext';
+import { TaskCancelledError, type TaskOptions } from '@/services/timeSlicing';
+
+import { useServiceContext } from './useServiceContext';
 
 type TaskState<Result> =
   | { status: 'idle' }
@@ -16,10 +18,14 @@ export interface CancellableTask<Result> {
   cancelTask(): void;
 }
 
-/** Runs a long task that stores nothing. A cancellation or a null result returns it to idle. */
+/**
+ * Runs a long task that stores nothing. A cancellation or a null result returns it to idle, and
+ * unmounting cancels it.
+ */
 export function useCancellableTask<Result>(
-  runTask: (options: TaskOptions) => Promise<Result | null>,
+  runTask: (context: ServiceContext, options: TaskOptions) => Promise<Result | null>,
 ): CancellableTask<Result> {
+  const context = useServiceContext();
   const [state, setState] = useState<TaskState<Result>>({ status: 'idle' });
   const controllerRef = useRef<AbortController | null>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
@@ -29,7 +35,7 @@ export function useCancellableTask<Result>(
     controllerRef.current = new AbortController();
     setState({ status: 'running', fraction: 0 });
     try {
-      const result = await runTask({
+      const result = await runTask(context, {
         signal: controllerRef.current.signal,
         onProgress: (fraction) => setState({ status: 'running', fraction }),
       });

@@ -3,39 +3,11 @@ import { useEffect, useState } from 'react';
 
 import type { ImportPlan } from '@/domain/spreadsheet/importPlan';
 import type { ImportSetup } from '@/domain/spreadsheet/importSetup';
-import {
-  commitImport,
-  pickSpreadsheet,
-  type Spreadsheet,
-} from '@/services/spreadsheet/importService';
+import { commitImport } from '@/services/spreadsheet/importService';
 import { planImport } from '@/services/spreadsheet/planImport';
 
 import { useAsyncAction } from './useAsyncAction';
 import { useServiceContext } from './useServiceContext';
-
-interface SpreadsheetPicker {
-  chooseFile(): void;
-  /** From 0 to 1 while a picked file is read. */
-  progress: number | null;
-  errorMessage: string | null;
-}
-
-export function useSpreadsheetPicker(
-  onRead: (spreadsheet: Spreadsheet) => void,
-): SpreadsheetPicker {
-  const context = useServiceContext();
-  const { runAction, errorMessage } = useAsyncAction('Could not open this file — please try again');
-  const [progress, setProgress] = useState<number | null>(null);
-
-  async function readPickedFile(): Promise<void> {
-    const spreadsheet = await pickSpreadsheet(context, setProgress).finally(() =>
-      setProgress(null),
-    );
-    if (spreadsheet) onRead(spreadsheet);
-  }
-
-  return { chooseFile: () => runAction(readPickedFile), progress, errorMessage };
-}
 
 interface PlanState {
   /** The plan of an earlier setup stays until the next one is ready. */
@@ -67,8 +39,7 @@ export function useImportPlan(setup: ImportSetup): PlanState {
       onProgress: (progress) => updateState({ progress }),
     }).then(
       (plan) => updateState({ plan }),
-      () =>
-        updateState({ plan: null, errorMessage: 'Could not check the rows — please try again' }),
+      () => updateState({ plan: null, errorMessage: 'Could not check the rows' }),
     );
     return () => controller.abort();
   }, [context, setup]);
@@ -79,7 +50,8 @@ export function useImportPlan(setup: ImportSetup): PlanState {
 interface ImportCommit {
   startImport(plan: ImportPlan): void;
   isImporting: boolean;
-  storedCount: number;
+  /** From 0 to 1. */
+  fraction: number;
   errorMessage: string | null;
 }
 
@@ -91,13 +63,14 @@ export interface CompletedImport {
 export function useImportCommit(onImported: (result: CompletedImport) => void): ImportCommit {
   const context = useServiceContext();
   const { runAction, isRunning, errorMessage } = useAsyncAction();
-  const [storedCount, setStoredCount] = useState(0);
+  const [fraction, setFraction] = useState(0);
   const { mutateAsync: storePlan } = useMutation({
-    mutationFn: (plan: ImportPlan) => commitImport(context, plan, setStoredCount),
+    mutationFn: (plan: ImportPlan) =>
+      commitImport(context, plan, (storedCount) => setFraction(storedCount / plan.records.length)),
   });
 
   async function importPlan(plan: ImportPlan): Promise<void> {
-    setStoredCount(0);
+    setFraction(0);
     const itemIds = await storePlan(plan);
     context.playHaptic('success');
     onImported({ plan, itemIds });
@@ -106,7 +79,7 @@ export function useImportCommit(onImported: (result: CompletedImport) => void): 
   return {
     startImport: (plan) => runAction(() => importPlan(plan)),
     isImporting: isRunning,
-    storedCount,
+    fraction,
     errorMessage,
   };
 }

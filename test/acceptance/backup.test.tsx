@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { StorageFullError } from '@/domain/errors';
+import { yieldToEventLoop } from '@/services/timeSlicing';
 import { createSampleArchive } from '@test/backup/createSampleArchive';
 import type { FakeDevice } from '@test/fakes/fakeDevice';
 import { createItemRecord, createPhoto } from '@test/fixtures/records';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
-import { yieldToEventLoop } from '@/services/timeSlicing';
 
 const MAX_TASK_TICKS = 10;
 
@@ -30,7 +30,7 @@ async function startTask(buttonName: string) {
 
 async function makeBackup() {
   await startTask('Make a backup');
-  await screen.findByText('Ready to Save');
+  await screen.findByText('Your backup is ready');
 }
 
 async function pickFile(bytes: Uint8Array) {
@@ -167,7 +167,7 @@ describe('restore', () => {
       await screen.findByText('Restoring your vault');
       await pressButton('Back');
 
-      expect(screen.getByText('Please wait for the restore to finish')).toBeOnTheScreen();
+      expect(screen.getByText('Please wait for this to finish')).toBeOnTheScreen();
     });
 
     it('names the cause when the file is truncated', async () => {

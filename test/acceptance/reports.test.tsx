@@ -77,7 +77,7 @@ describe('sheet report', () => {
 
     await pressButton('Create PDF');
 
-    expect(screen.getByRole('progressbar', { name: 'Setting the pages' })).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Making your PDF' })).toBeOnTheScreen();
   });
 
   it.each([

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
-import { useInterruptedRestore } from '@/hooks/useBackup';
+import { useInterruptedRestore } from '@/hooks/useRestore';
 import { useAppNavigation } from '@/navigation/routes';
 
 /** Belongs on the first screen of a launch. */

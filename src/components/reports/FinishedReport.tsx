@@ -1,10 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { PrivateFieldOption } from '@/domain/reports/privateFields';
 import { formatCount, joinParts } from '@/domain/text/wording';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { ExportFile } from '@/platform/files/fileExchange';
 
 const READY_MESSAGE = 'Your PDF is ready';
@@ -20,10 +20,7 @@ export function FinishedReport({
   unreadablePhotoCount,
   includedOptions,
 }: FinishedReportProps): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(READY_MESSAGE);
-  }, []);
-
+  useAnnouncement(READY_MESSAGE);
   return (
     <>
       <Notice

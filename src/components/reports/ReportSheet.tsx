@@ -5,8 +5,8 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { getErrorMessage } from '@/domain/errors';
 import type { PrivateField, PrivateFieldOption } from '@/domain/reports/privateFields';
-import { describeProgress } from '@/domain/reports/reportProgress';
 import { useReport, type ReportCreator } from '@/hooks/useReport';
 
 import { FinishedReport } from './FinishedReport';
@@ -30,38 +30,40 @@ export function ReportSheet({
   children,
 }: ReportSheetProps): ReactNode {
   const [includedFields, setIncludedFields] = useState<PrivateField[]>([]);
-  const { startReport, progress, result, errorMessage } = useReport(createReport);
+  const { state, startTask } = useReport(createReport, includedFields);
 
-  if (result) {
+  if (state.status === 'succeeded') {
     return (
       <BottomSheet
         title={title}
         onClose={onClose}
-        footer={<ExportFileActions file={result.file} />}
+        footer={<ExportFileActions file={state.result.file} />}
       >
         <FinishedReport
-          {...result}
+          {...state.result}
           includedOptions={options.filter(({ field }) => includedFields.includes(field))}
         />
       </BottomSheet>
     );
   }
 
+  const errorMessage =
+    state.status === 'failed' ? getErrorMessage(state.error, 'Could not create the PDF') : null;
   const footer = (
     <>
       <ErrorNotice message={errorMessage} />
       <Button
         label={errorMessage ? 'Try again' : 'Create PDF'}
-        isBusy={progress !== null}
-        onPress={() => startReport(includedFields)}
+        isBusy={state.status === 'running'}
+        onPress={startTask}
       />
     </>
   );
   return (
     <BottomSheet title={title} onClose={onClose} footer={footer}>
       {children}
-      {progress ? (
-        <ProgressBar {...describeProgress(progress)} />
+      {state.status === 'running' ? (
+        <ProgressBar label="Making your PDF" fraction={state.fraction} />
       ) : (
         <PrivateFieldSwitches
           options={options}

@@ -1,16 +1,15 @@
 import { getCitationIds } from '@/domain/citations/citationReferences';
 import type { CalendarDate } from '@/domain/dates/calendar';
-import { MAX_CENTURY } from '@/domain/dates/century';
 import { validateItemDate } from '@/domain/dates/itemDate';
 import type { Collection, ItemRecord } from '@/domain/records/types';
 
 import { createInconsistencyError } from './backupErrors';
 
-/** Stands in for today: the phone that accepted a date can have had another time zone or clock. */
-const LATEST_SUPPORTED_DATE: CalendarDate = { year: MAX_CENTURY * 100, month: 12, day: 31 };
-
 /** Checks the database constraints that the schemas cannot express. Throws FileRejectedError. */
-export function assertConsistentCollection({ records, citations }: Collection): void {
+export function assertConsistentCollection(
+  { records, citations }: Collection,
+  latestDate: CalendarDate,
+): void {
   const photos = records.flatMap((record) => record.photos);
   const items = records.map((record) => record.item);
   if (hasDuplicates(items, 'id')) throw createInconsistencyError('a sheet appears twice');
@@ -21,13 +20,17 @@ export function assertConsistentCollection({ records, citations }: Collection): 
 
   const citationIds = new Set(citations.map((citation) => citation.id));
   for (const record of records) {
-    const problem = findRecordProblem(record, citationIds);
+    const problem = findRecordProblem(record, citationIds, latestDate);
     if (problem) throw createInconsistencyError(`“${record.item.title}” ${problem}`);
   }
 }
 
-function findRecordProblem(record: ItemRecord, citationIds: Set<string>): string | null {
-  if (!validateItemDate(record.item, LATEST_SUPPORTED_DATE).ok) return 'has an impossible date';
+function findRecordProblem(
+  record: ItemRecord,
+  citationIds: Set<string>,
+  latestDate: CalendarDate,
+): string | null {
+  if (!validateItemDate(record.item, latestDate).ok) return 'has an impossible date';
   if (hasDuplicateEntries(record)) return 'has the same entry twice';
   if (!getCitationIds(record).every((citationId) => citationIds.has(citationId))) {
     return 'cites a work that is missing';

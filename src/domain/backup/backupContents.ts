@@ -1,7 +1,7 @@
-import { getFileNames } from '@/domain/photos/photoFiles';
-import type { Collection, ItemRecord } from '@/domain/records/types';
+import type { Collection } from '@/domain/records/types';
 
 import type { BackupManifest } from './backupFormat';
+import { hasMissingFile, resolveMissingFiles } from './missingPhotoFiles';
 
 export interface CollectionCounts {
   itemCount: number;
@@ -25,13 +25,14 @@ export function countCollection({ records, citations }: Collection): CollectionC
 
 export function summarizeBackup(collection: Collection, manifest: BackupManifest): BackupContents {
   const missingNames = new Set(manifest.missingPhotoFiles);
-  const hasMissingPhoto = (record: ItemRecord): boolean =>
-    getFileNames(record.photos).some((fileName) => missingNames.has(fileName));
+  const restorableRecords = collection.records.map((record) =>
+    resolveMissingFiles(record, missingNames),
+  );
   return {
-    ...countCollection(collection),
+    ...countCollection({ ...collection, records: restorableRecords }),
     createdAt: manifest.createdAt,
     titlesWithMissingPhotos: collection.records
-      .filter(hasMissingPhoto)
+      .filter((record) => hasMissingFile(record, missingNames))
       .map(({ item }) => item.title),
   };
 }

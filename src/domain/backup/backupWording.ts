@@ -1,20 +1,9 @@
-import { getErrorMessage, StorageFullError } from '@/domain/errors';
+import { StorageFullError } from '@/domain/errors';
+import { formatFileSize } from '@/domain/files/fileWording';
 import type { Fact } from '@/domain/records/itemFacts';
 import { formatCount, formatInteger } from '@/domain/text/wording';
 
 import type { CollectionCounts } from './backupContents';
-
-/** Decimal units, as the file managers of both platforms show them. */
-const KILOBYTE = 1000;
-const MEGABYTE = 1000 * KILOBYTE;
-const GIGABYTE = 1000 * MEGABYTE;
-
-/** Formats "12 KB", "3.4 MB" or "1.2 GB", with a non-breaking space. */
-export function formatFileSize(byteCount: number): string {
-  if (byteCount >= GIGABYTE) return `${(byteCount / GIGABYTE).toFixed(1)}\u00a0GB`;
-  if (byteCount >= MEGABYTE) return `${(byteCount / MEGABYTE).toFixed(1)}\u00a0MB`;
-  return `${Math.ceil(byteCount / KILOBYTE)}\u00a0KB`;
-}
 
 export function getCountFacts({ itemCount, photoCount, citationCount }: CollectionCounts): Fact[] {
   return [
@@ -38,12 +27,6 @@ export function describeBackupFailure(error: unknown): string {
   return error instanceof StorageFullError
     ? 'Could not back up — device storage full. Free some space and try again.'
     : 'Could not back up — please try again';
-}
-
-export function describeVerificationFailure(error: unknown): string {
-  return error instanceof StorageFullError
-    ? 'Your device storage is too full to open this file. Free some space and try again.'
-    : getErrorMessage(error, 'This file could not be opened. Save it to this phone and try again.');
 }
 
 /** `backupSize` is in bytes. A restore needs about that much free space. */

@@ -67,10 +67,6 @@ export function isCurrencyCode(code: string): boolean {
   return CURRENCIES_BY_CODE.has(code);
 }
 
-export function getCurrencyName(code: string): string {
-  return CURRENCIES_BY_CODE.get(code)?.name ?? code;
-}
-
 export function getCurrencySymbol(code: string): string {
   return CURRENCIES_BY_CODE.get(code)?.symbol ?? code;
 }

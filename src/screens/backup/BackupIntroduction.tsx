@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { ExplanationRow } from '@/components/backup/ExplanationRow';
 import { RecentCovers } from '@/components/backup/RecentCovers';
-import { Card, CardHeader, Divider } from '@/components/ui/Card';
+import { DescriptionList, type DescriptionEntry } from '@/components/settings/DescriptionList';
+import { Card, CardHeader } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { describeLastBackup } from '@/domain/settings/lastBackup';
 import { formatCount } from '@/domain/text/wording';
@@ -14,6 +14,23 @@ export function BackupIntroduction(): ReactNode {
   const { getCurrentTime } = useServiceContext();
   const { lastBackupAt } = useSettings();
   const counts = useFilterCounts().data;
+  const contents: DescriptionEntry[] = [
+    {
+      icon: 'map-outline',
+      title: counts ? formatCount(counts.all, 'item') : 'Every item',
+      description: 'With grades, attribution and provenance',
+    },
+    {
+      icon: 'images-outline',
+      title: 'Every photo',
+      description: 'With captions and damage markers',
+    },
+    {
+      icon: 'library-outline',
+      title: 'Citations and settings',
+      description: 'So a new phone picks up where you left off',
+    },
+  ];
   return (
     <>
       <Card>
@@ -23,23 +40,7 @@ export function BackupIntroduction(): ReactNode {
           subtitle={describeLastBackup(lastBackupAt, getCurrentTime())}
         />
         <RecentCovers />
-        <ExplanationRow
-          icon="map-outline"
-          title={counts ? formatCount(counts.all, 'item') : 'Every item'}
-          description="With grades, attribution and provenance"
-        />
-        <Divider />
-        <ExplanationRow
-          icon="images-outline"
-          title="Every photo"
-          description="With captions and damage markers"
-        />
-        <Divider />
-        <ExplanationRow
-          icon="library-outline"
-          title="Citations and settings"
-          description="So a new phone picks up where you left off"
-        />
+        <DescriptionList entries={contents} />
       </Card>
       <Notice
         tone="primary"

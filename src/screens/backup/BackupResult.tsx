@@ -1,11 +1,14 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
-import { BackupSummary } from '@/components/backup/BackupSummary';
+import { MissingPhotosNotice } from '@/components/backup/MissingPhotosNotice';
 import { ExportFileActions } from '@/components/files/ExportFileActions';
+import { FinishedFileCard } from '@/components/files/FinishedFileCard';
+import { Divider } from '@/components/ui/Card';
 import { FormPage } from '@/components/ui/FormPage';
 import { Notice } from '@/components/ui/Notice';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { StatisticRow } from '@/components/ui/StatisticRow';
+import { getCountFacts } from '@/domain/backup/backupWording';
 import { useUpdateSettings } from '@/hooks/useSettings';
 import { useAppNavigation } from '@/navigation/routes';
 import type { CreatedBackup } from '@/services/backup/createBackup';
@@ -16,7 +19,6 @@ export function BackupResult({ backup }: { backup: CreatedBackup }): ReactNode {
   const navigation = useAppNavigation();
   const updateSettings = useUpdateSettings();
   const [isDelivered, setIsDelivered] = useState(false);
-  useAnnouncement('Your backup is ready to save');
 
   usePreventRemove(!isDelivered, async ({ data }) => {
     if (await confirmLeave()) navigation.dispatch(data.action);
@@ -29,11 +31,11 @@ export function BackupResult({ backup }: { backup: CreatedBackup }): ReactNode {
 
   return (
     <FormPage footer={<ExportFileActions file={backup.file} onDelivered={handleDelivered} />}>
-      <BackupSummary
-        title={isDelivered ? 'Your Backup' : 'Ready to Save'}
-        file={backup.file}
-        contents={backup.contents}
-      />
+      <FinishedFileCard title="Your backup is ready" file={backup.file}>
+        <Divider />
+        <StatisticRow statistics={getCountFacts(backup.contents)} />
+      </FinishedFileCard>
+      <MissingPhotosNotice titles={backup.contents.titlesWithMissingPhotos} />
       <Notice
         tone="primary"
         title="Keep a copy away from this phone"

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { ProgressCard } from '@/components/backup/ProgressCard';
+import { ProgressPage } from '@/components/files/ProgressPage';
 import { Button } from '@/components/ui/Button';
 import { FormPage } from '@/components/ui/FormPage';
 import { Screen } from '@/components/ui/Screen';
 import { describeBackupFailure } from '@/domain/backup/backupWording';
-import { useCreateBackup } from '@/hooks/useBackup';
+import { useCancellableTask } from '@/hooks/useCancellableTask';
+import { createBackup } from '@/services/backup/createBackup';
 
 import { BackupIntroduction } from './BackupIntroduction';
 import { BackupResult } from './BackupResult';
@@ -19,14 +20,17 @@ export function BackupScreen(): ReactNode {
 }
 
 function BackupPage(): ReactNode {
-  const { state, startTask, cancelTask } = useCreateBackup();
+  const { state, startTask, cancelTask } = useCancellableTask(createBackup);
 
   if (state.status === 'succeeded') return <BackupResult backup={state.result} />;
   if (state.status === 'running') {
     return (
-      <FormPage footer={<Button variant="secondary" label="Cancel" onPress={cancelTask} />}>
-        <ProgressCard icon="archive-outline" title="Making your backup" fraction={state.fraction} />
-      </FormPage>
+      <ProgressPage
+        icon="archive-outline"
+        title="Making your backup"
+        fraction={state.fraction}
+        onCancel={cancelTask}
+      />
     );
   }
   return (

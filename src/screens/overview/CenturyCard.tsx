@@ -8,8 +8,7 @@ import type { CollectionOverview } from '@/domain/overview/collectionOverview';
 import { describeUncountedItems } from '@/domain/overview/overviewText';
 import { formatEra } from '@/domain/records/itemLabels';
 import { formatCount, formatInteger } from '@/domain/text/wording';
-
-import { useOpenDashboard } from './useOpenDashboard';
+import { useOpenDashboard } from '@/hooks/useOpenDashboard';
 
 const MAX_BAR_HEIGHT = 86;
 /** Six columns share the width of a small phone, where a larger label would wrap. */

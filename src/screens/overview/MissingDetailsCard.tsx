@@ -7,9 +7,9 @@ import { COLORS } from '@/constants/theme';
 import type { CollectionOverview } from '@/domain/overview/collectionOverview';
 import { REQUIRED_FIELD_LABELS } from '@/domain/records/completeness';
 import { formatCount } from '@/domain/text/wording';
+import { useOpenDashboard } from '@/hooks/useOpenDashboard';
 
 import { BarChart } from './BarChart';
-import { useOpenDashboard } from './useOpenDashboard';
 
 export function MissingDetailsCard({ overview }: { overview: CollectionOverview }): ReactNode {
   const openDashboard = useOpenDashboard();

@@ -6,9 +6,8 @@ import { StatisticRow } from '@/components/ui/StatisticRow';
 import { getCompletePercent, type CollectionOverview } from '@/domain/overview/collectionOverview';
 import type { Fact } from '@/domain/records/itemFacts';
 import { formatInteger } from '@/domain/text/wording';
+import { useOpenDashboard } from '@/hooks/useOpenDashboard';
 import { useAppNavigation } from '@/navigation/routes';
-
-import { useOpenDashboard } from './useOpenDashboard';
 
 const FIGURE_CLASSES = 'min-w-[28%] grow';
 

@@ -1,8 +1,26 @@
 import type { ReactNode } from 'react';
 
-import { ExplanationRow } from '@/components/backup/ExplanationRow';
+import { DescriptionList, type DescriptionEntry } from '@/components/settings/DescriptionList';
 import { Card, CardHeader, Divider } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+
+const STEPS: DescriptionEntry[] = [
+  {
+    icon: 'folder-open-outline',
+    title: 'Choose the file',
+    description: 'Look for “Platemark-backup”',
+  },
+  {
+    icon: 'shield-checkmark-outline',
+    title: 'See what it holds',
+    description: 'Every record and photo is checked first',
+  },
+  {
+    icon: 'swap-horizontal-outline',
+    title: 'Restore it',
+    description: 'It replaces the vault on this phone',
+  },
+];
 
 export function RestoreIntroduction(): ReactNode {
   return (
@@ -10,23 +28,7 @@ export function RestoreIntroduction(): ReactNode {
       <Card>
         <CardHeader icon="refresh-outline" title="Bring Your Vault Back" />
         <Divider />
-        <ExplanationRow
-          icon="folder-open-outline"
-          title="Choose the file"
-          description="Look for “Platemark-backup”"
-        />
-        <Divider />
-        <ExplanationRow
-          icon="shield-checkmark-outline"
-          title="See what it holds"
-          description="Every record and photo is checked first"
-        />
-        <Divider />
-        <ExplanationRow
-          icon="swap-horizontal-outline"
-          title="Restore it"
-          description="It replaces the vault on this phone"
-        />
+        <DescriptionList entries={STEPS} />
       </Card>
       <Notice
         tone="primary"

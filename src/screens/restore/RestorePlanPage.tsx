@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { BackupSummary } from '@/components/backup/BackupSummary';
+import { MissingPhotosNotice } from '@/components/backup/MissingPhotosNotice';
+import { ProgressPage } from '@/components/files/ProgressPage';
 import { Button } from '@/components/ui/Button';
 import { FormPage } from '@/components/ui/FormPage';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -12,12 +13,12 @@ import {
 } from '@/domain/backup/restoreImpact';
 import { formatCount, joinParts } from '@/domain/text/wording';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useRestoreBackup } from '@/hooks/useBackup';
+import { useRestoreBackup } from '@/hooks/useRestore';
 import type { RestorePlan } from '@/services/backup/prepareRestore';
 import { requestConfirmation } from '@/stores/dialogStore';
 
+import { BackupCard } from './BackupCard';
 import { ReplacedData } from './ReplacedData';
-import { RestoreProgress } from './RestoreProgress';
 import { RestoreResult } from './RestoreResult';
 
 interface RestorePlanPageProps {
@@ -35,7 +36,9 @@ export function RestorePlanPage({ plan, onPickAnotherFile }: RestorePlanPageProp
     if (!hasDataToReplace(impact) || (await confirmReplacement(impact))) startRestore();
   }
 
-  if (status === 'pending') return <RestoreProgress fraction={fraction} />;
+  if (status === 'pending') {
+    return <ProgressPage icon="refresh-outline" title="Restoring your vault" fraction={fraction} />;
+  }
   if (status === 'success') return <RestoreResult contents={backup.contents} />;
   return (
     <FormPage
@@ -47,7 +50,8 @@ export function RestorePlanPage({ plan, onPickAnotherFile }: RestorePlanPageProp
         />
       }
     >
-      <BackupSummary title="In This Backup" file={file} contents={backup.contents} />
+      <BackupCard file={file} contents={backup.contents} />
+      <MissingPhotosNotice titles={backup.contents.titlesWithMissingPhotos} />
       <ReplacedData impact={impact} />
       <LinkButton label="Choose another file" onPress={onPickAnotherFile} />
     </FormPage>

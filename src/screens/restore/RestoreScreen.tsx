@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { ProgressCard } from '@/components/backup/ProgressCard';
+import { ProgressPage } from '@/components/files/ProgressPage';
+import { RejectedFilePage } from '@/components/files/RejectedFilePage';
 import { Button } from '@/components/ui/Button';
 import { FormPage } from '@/components/ui/FormPage';
 import { Screen } from '@/components/ui/Screen';
-import { usePrepareRestore } from '@/hooks/useBackup';
+import { usePrepareRestore } from '@/hooks/useRestore';
 
-import { RejectedFile } from './RejectedFile';
 import { RestoreIntroduction } from './RestoreIntroduction';
 import { RestorePlanPage } from './RestorePlanPage';
 
@@ -29,19 +29,20 @@ function RestorePage(): ReactNode {
       );
     case 'running':
       return (
-        <FormPage footer={<Button variant="secondary" label="Cancel" onPress={cancelTask} />}>
-          <ProgressCard
-            icon="shield-checkmark-outline"
-            title="Checking the backup"
-            fraction={state.fraction}
-          />
-        </FormPage>
+        <ProgressPage
+          icon="shield-checkmark-outline"
+          title="Checking the backup"
+          fraction={state.fraction}
+          onCancel={cancelTask}
+        />
       );
     case 'failed':
       return (
-        <FormPage footer={<Button label="Choose another file" onPress={startTask} />}>
-          <RejectedFile error={state.error} />
-        </FormPage>
+        <RejectedFilePage
+          title="Nothing was restored"
+          error={state.error}
+          onPickAnotherFile={startTask}
+        />
       );
     case 'succeeded':
       return <RestorePlanPage plan={state.result} onPickAnotherFile={startTask} />;

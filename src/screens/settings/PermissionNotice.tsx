@@ -1,8 +1,8 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServiceContext } from '@/hooks/useServiceContext';
 
 const TITLE = 'Notifications are off';
@@ -11,8 +11,7 @@ const REQUEST_TEXT = {
   label: 'Allow notifications',
 };
 const SYSTEM_SETTINGS_TEXT = {
-  message:
-    'A reminder arrives as a notification. Allow them for Platemark in your device’s settings.',
+  message: 'Reminders arrive as notifications. Allow them for Platemark in your device’s settings.',
   label: 'Open Settings',
 };
 
@@ -23,9 +22,7 @@ interface PermissionNoticeProps {
 
 export function PermissionNotice({ canRequest, onRequest }: PermissionNoticeProps): ReactNode {
   const { openSystemSettings } = useServiceContext();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(TITLE);
-  }, []);
+  useAnnouncement(TITLE);
 
   // iOS lists an app's notifications in system settings only after the app has prompted.
   const { message, label } = canRequest ? REQUEST_TEXT : SYSTEM_SETTINGS_TEXT;

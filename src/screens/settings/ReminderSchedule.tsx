@@ -2,17 +2,11 @@ import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { ControlRow } from '@/components/ui/ListRow';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { formatTimeOfDay, parseTimeOfDay } from '@/domain/reminders/timeOfDay';
-import { WEEKDAY_NAMES } from '@/domain/reminders/weeklyReminder';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
 
-const WEEKDAY_OPTIONS = WEEKDAY_NAMES.map((name, dayIndex) => ({
-  value: dayIndex,
-  label: name.slice(0, 3),
-  accessibilityLabel: name,
-}));
+import { WeekdayControl } from './WeekdayControl';
 
 export function ReminderSchedule({ statusText }: { statusText: string | null }): ReactNode {
   const { TimePicker } = useServiceContext();
@@ -20,9 +14,7 @@ export function ReminderSchedule({ statusText }: { statusText: string | null }):
   const updateSettings = useUpdateSettings();
   return (
     <>
-      <SegmentedControl
-        label="Reminder day"
-        options={WEEKDAY_OPTIONS}
+      <WeekdayControl
         value={reminderDay}
         onChange={(dayIndex) => updateSettings({ reminderDay: dayIndex })}
       />

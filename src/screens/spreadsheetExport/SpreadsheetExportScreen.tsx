@@ -1,25 +1,40 @@
 import type { ReactNode } from 'react';
 
 import { ExportFileActions } from '@/components/files/ExportFileActions';
-import { DescriptionList } from '@/components/spreadsheet/DescriptionList';
+import { FinishedFileCard } from '@/components/files/FinishedFileCard';
+import { ProgressPage } from '@/components/files/ProgressPage';
+import { DescriptionList, type DescriptionEntry } from '@/components/settings/DescriptionList';
 import { Button } from '@/components/ui/Button';
 import { Card, CardHeader, Divider } from '@/components/ui/Card';
 import { FormPage } from '@/components/ui/FormPage';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';
 import { EmptyState, QueryFallback } from '@/components/ui/PageStates';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Screen, ScrollPage } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { getErrorMessage } from '@/domain/errors';
 import { formatCount } from '@/domain/text/wording';
+import { useCancellableTask } from '@/hooks/useCancellableTask';
 import { useFilterCounts } from '@/hooks/useItemSearch';
-import { useSpreadsheetExport } from '@/hooks/useSpreadsheetExport';
 import { useAppNavigation } from '@/navigation/routes';
+import { exportSpreadsheet } from '@/services/spreadsheet/exportService';
 
-const EXPORT_CONTENTS = [
-  { title: 'The record', description: 'Title, date, makers, sizes, edition and notes' },
-  { title: 'Its condition', description: 'Grade, paper notes and watermark' },
-  { title: 'Its cost and worth', description: 'Your own purchase and the valuation' },
+const EXPORT_CONTENTS: DescriptionEntry[] = [
+  {
+    icon: 'map-outline',
+    title: 'The record',
+    description: 'Title, date, makers, sizes, edition and notes',
+  },
+  {
+    icon: 'shield-checkmark-outline',
+    title: 'Its condition',
+    description: 'Grade, paper notes and watermark',
+  },
+  {
+    icon: 'pricetag-outline',
+    title: 'Its cost and worth',
+    description: 'Your own purchase and the valuation',
+  },
 ];
 
 export function SpreadsheetExportScreen(): ReactNode {
@@ -41,7 +56,7 @@ function NothingToExport(): ReactNode {
       <EmptyState
         icon="grid-outline"
         title="Nothing to export yet"
-        message="Each sheet in your vault becomes one row of the spreadsheet."
+        message="Each item in your vault becomes one row of the spreadsheet."
       >
         <Button
           icon="add"
@@ -54,47 +69,54 @@ function NothingToExport(): ReactNode {
 }
 
 function ExportPage({ itemCount }: { itemCount: number }): ReactNode {
-  const navigation = useAppNavigation();
-  const { startExport, isExporting, progress, file, errorMessage } = useSpreadsheetExport();
-  const exportControls = (
-    <>
-      {isExporting && <ProgressBar label="Writing the rows" fraction={progress} />}
-      <Button
-        label={`Export ${formatCount(itemCount, 'item')}`}
-        isBusy={isExporting}
-        onPress={startExport}
-      />
-    </>
-  );
+  const { state, startTask, cancelTask } = useCancellableTask(exportSpreadsheet);
 
+  if (state.status === 'succeeded') {
+    return (
+      <FormPage footer={<ExportFileActions file={state.result} />}>
+        <FinishedFileCard title="Your spreadsheet is ready" file={state.result} />
+        <BackupNotice />
+      </FormPage>
+    );
+  }
+  if (state.status === 'running') {
+    return (
+      <ProgressPage
+        icon="grid-outline"
+        title="Making your spreadsheet"
+        fraction={state.fraction}
+        onCancel={cancelTask}
+      />
+    );
+  }
   return (
     <FormPage
-      errorMessage={errorMessage}
-      footer={file ? <ExportFileActions file={file} /> : exportControls}
+      errorMessage={state.status === 'failed' ? getErrorMessage(state.error) : null}
+      footer={<Button label={`Export ${formatCount(itemCount, 'item')}`} onPress={startTask} />}
     >
-      {file && (
-        <EmptyState
-          icon="checkmark"
-          title="Your spreadsheet is ready"
-          message={`${file.name}\n${formatCount(itemCount, 'row')}`}
-        />
-      )}
-      {!file && <ContentsCard />}
-      <Notice
-        tone="warning"
-        title="Only a backup holds everything"
-        message="A spreadsheet leaves out photos, defects, treatments, comparisons, citations and earlier owners."
-      >
-        <LinkButton label="Make a backup" onPress={() => navigation.replace('Backup')} />
-      </Notice>
+      <ContentsCard />
+      <BackupNotice />
     </FormPage>
+  );
+}
+
+function BackupNotice(): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <Notice
+      tone="warning"
+      title="Only a backup holds everything"
+      message="A spreadsheet leaves out photos, defects, treatments, comparisons, citations and earlier owners."
+    >
+      <LinkButton label="Make a backup" onPress={() => navigation.replace('Backup')} />
+    </Notice>
   );
 }
 
 function ContentsCard(): ReactNode {
   return (
     <Card>
-      <CardHeader icon="grid-outline" title="One Row a Sheet" />
+      <CardHeader icon="grid-outline" title="One Row per Item" />
       <Text>A CSV file for Excel, Numbers or Google Sheets. Platemark can import it again.</Text>
       <Divider />
       <DescriptionList entries={EXPORT_CONTENTS} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DescriptionList } from '@/components/spreadsheet/DescriptionList';
+import { DescriptionList } from '@/components/settings/DescriptionList';
 import { Card, CardHeader } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatDateOrEra, formatMakerByline } from '@/domain/records/itemLabels';

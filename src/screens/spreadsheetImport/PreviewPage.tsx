@@ -1,6 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { ProgressPage } from '@/components/files/ProgressPage';
 import { Button } from '@/components/ui/Button';
 import { FormPage } from '@/components/ui/FormPage';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -8,7 +8,7 @@ import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { ImportPlan } from '@/domain/spreadsheet/importPlan';
 import type { ImportSetup } from '@/domain/spreadsheet/importSetup';
-import { formatCount, formatInteger } from '@/domain/text/wording';
+import { formatCount } from '@/domain/text/wording';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useImportCommit, useImportPlan, type CompletedImport } from '@/hooks/useSpreadsheetImport';
 import type { Spreadsheet } from '@/services/spreadsheet/importService';
@@ -25,7 +25,7 @@ interface PreviewPageProps {
   hasChanges: boolean;
   wasUndone: boolean;
   onChangeSetup: (setup: ImportSetup) => void;
-  onCloseFile: () => void;
+  onPickAnotherFile: () => void;
   onImported: (result: CompletedImport) => void;
 }
 
@@ -35,50 +35,34 @@ export function PreviewPage({
   hasChanges,
   wasUndone,
   onChangeSetup,
-  onCloseFile,
+  onPickAnotherFile,
   onImported,
 }: PreviewPageProps): ReactNode {
   const { plan, progress, errorMessage: planErrorMessage } = useImportPlan(setup);
-  const { startImport, isImporting, storedCount, errorMessage } = useImportCommit(onImported);
+  const { startImport, isImporting, fraction, errorMessage } = useImportCommit(onImported);
   useLeaveGuard({
     hasUnsavedChanges: hasChanges && !isImporting,
     message: 'Nothing has been imported, and your choices for this file will be lost.',
   });
-  // Leaving during the transaction would lose its result, and Undo with it.
-  usePreventRemove(isImporting, () => undefined);
+
+  if (isImporting) {
+    return <ProgressPage icon="grid-outline" title="Importing your items" fraction={fraction} />;
+  }
 
   const newCount = plan?.records.length ?? 0;
-  const isReady = progress === null && newCount > 0;
-  const footer = (
+  const footer = planErrorMessage ? (
+    // A new setup object is planned again.
+    <Button label="Try again" onPress={() => onChangeSetup({ ...setup })} />
+  ) : (
     <>
       {!!progress && <ProgressBar label="Checking the rows" fraction={progress} />}
-      {isImporting && (
-        <ProgressBar
-          label={`Importing ${formatInteger(storedCount)} of ${formatInteger(newCount)}`}
-          fraction={storedCount / newCount}
-        />
-      )}
       <Button
         label={newCount > 0 ? `Import ${formatCount(newCount, 'item')}` : 'Import'}
-        isBusy={isImporting}
-        isDisabled={!isReady}
+        isDisabled={progress !== null || newCount === 0}
         onPress={() => plan && startImport(plan)}
       />
     </>
   );
-
-  if (isImporting) {
-    return (
-      <FormPage footer={footer}>
-        <SummaryCard fileName={spreadsheet.fileName} plan={plan} />
-        <Notice
-          tone="primary"
-          title="Keep Platemark open"
-          message="Either every item is added, or none is."
-        />
-      </FormPage>
-    );
-  }
   return (
     <FormPage footer={footer} errorMessage={errorMessage ?? planErrorMessage}>
       {wasUndone && (
@@ -87,7 +71,6 @@ export function PreviewPage({
       <SummaryCard fileName={spreadsheet.fileName} plan={plan}>
         <WorksheetRow tables={spreadsheet.tables} setup={setup} onChange={onChangeSetup} />
       </SummaryCard>
-      {plan && <PlanNotice plan={plan} setup={setup} />}
       {plan && (
         <QuestionsCard
           ambiguousCells={plan.ambiguousCells}
@@ -95,8 +78,9 @@ export function PreviewPage({
           onChange={onChangeSetup}
         />
       )}
+      {plan && <PlanNotice plan={plan} setup={setup} />}
       <ColumnsCard setup={setup} onChange={onChangeSetup} />
-      <LinkButton label="Choose another file" onPress={onCloseFile} />
+      <LinkButton label="Choose another file" onPress={onPickAnotherFile} />
     </FormPage>
   );
 }

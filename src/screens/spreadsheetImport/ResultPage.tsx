@@ -1,16 +1,15 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Columns } from '@/components/ui/Columns';
 import { FormPage } from '@/components/ui/FormPage';
 import { EmptyState } from '@/components/ui/PageStates';
 import { formatCount } from '@/domain/text/wording';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteItems } from '@/hooks/useItems';
+import { useOpenDashboard } from '@/hooks/useOpenDashboard';
 import type { CompletedImport } from '@/hooks/useSpreadsheetImport';
-import { useAppNavigation } from '@/navigation/routes';
-import { resetDashboardQuery } from '@/stores/dashboardStore';
 import { requestConfirmation } from '@/stores/dialogStore';
 
 import { AddedItemsCard } from './AddedItemsCard';
@@ -22,16 +21,14 @@ interface ResultPageProps {
 }
 
 export function ResultPage({ result: { plan, itemIds }, onUndone }: ResultPageProps): ReactNode {
-  const navigation = useAppNavigation();
+  const openDashboard = useOpenDashboard();
   const deleteItems = useDeleteItems();
   const { runAction, isRunning, errorMessage } = useAsyncAction(
     'Could not undo — please try again',
   );
   const itemCountText = formatCount(itemIds.length, 'item');
   const title = `${itemCountText} imported`;
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   async function undoImport(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -44,15 +41,10 @@ export function ResultPage({ result: { plan, itemIds }, onUndone }: ResultPagePr
     if (isConfirmed && (await runAction(() => deleteItems(itemIds)))) onUndone();
   }
 
-  function openDashboard(): void {
-    resetDashboardQuery('all');
-    navigation.popTo('Dashboard');
-  }
-
   const footer = (
     <Columns>
       <Button label="Undo" variant="secondary" isBusy={isRunning} onPress={undoImport} />
-      <Button label="Done" isDisabled={isRunning} onPress={openDashboard} />
+      <Button label="Done" isDisabled={isRunning} onPress={() => openDashboard('all')} />
     </Columns>
   );
   const skippedText =
@@ -62,7 +54,7 @@ export function ResultPage({ result: { plan, itemIds }, onUndone }: ResultPagePr
   return (
     <FormPage footer={footer} errorMessage={errorMessage}>
       <EmptyState
-        icon="checkmark"
+        icon="checkmark-outline"
         title={title}
         message={`${skippedText}You can undo this until you leave.`}
       />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { DescriptionList } from '@/components/spreadsheet/DescriptionList';
+import { DescriptionList } from '@/components/settings/DescriptionList';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { Notice } from '@/components/ui/Notice';

@@ -17,8 +17,7 @@ import { readZipEntries, readZipEntry, type ZipEntry } from './zipReader';
 export interface BackupArchive {
   manifest: BackupManifest;
   readJsonEntry<Value>(entryName: string, schema: z.ZodType<Value>): Promise<Value>;
-  /** Returns null for a file that the manifest lists as missing. */
-  readPhotoFile(fileName: string): Promise<Uint8Array | null>;
+  readPhotoFile(fileName: string): Promise<Uint8Array>;
 }
 
 export async function openBackupArchive(file: PickedFile): Promise<BackupArchive> {
@@ -37,13 +36,11 @@ export async function openBackupArchive(file: PickedFile): Promise<BackupArchive
 
   const manifest = parseManifest(await readText(MANIFEST_ENTRY_NAME));
   const listedFiles = new Map(manifest.photoFiles.map((listed) => [listed.name, listed]));
-  const missingNames = new Set(manifest.missingPhotoFiles);
 
   return {
     manifest,
     readJsonEntry: async (entryName, schema) => parseJsonEntry(await readText(entryName), schema),
     async readPhotoFile(fileName) {
-      if (missingNames.has(fileName)) return null;
       const entry = getEntry(getPhotoEntryName(fileName));
       const listed = listedFiles.get(fileName);
       if (listed?.size !== entry.size || listed.crc32 !== entry.crc32) {

@@ -6,12 +6,12 @@ import { join } from 'node:path';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 
 import { StorageFullError } from '@/domain/errors';
+import { TaskCancelledError } from '@/services/timeSlicing';
 import { createBackupBytes } from '@test/backup/backupSteps';
 import { createFakeDevice, type FakeDevice } from '@test/fakes/fakeDevice';
 import { createItemRecord, createPhoto } from '@test/fixtures/records';
 
 import { createBackup } from './createBackup';
-import { TaskCancelledError } from './progressTracker';
 
 const photo = createPhoto();
 let device: FakeDevice;

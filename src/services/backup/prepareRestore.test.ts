@@ -1,11 +1,11 @@
 import { FileRejectedError } from '@/domain/errors';
 import { updateItem } from '@/services/itemService';
+import { TaskCancelledError } from '@/services/timeSlicing';
 import { createBackupBytes, pickBackup } from '@test/backup/backupSteps';
 import { createFakeDevice, type FakeDevice } from '@test/fakes/fakeDevice';
 import { createItemRecord } from '@test/fixtures/records';
 
 import { prepareRestore } from './prepareRestore';
-import { TaskCancelledError } from './progressTracker';
 
 const record = createItemRecord();
 let device: FakeDevice;

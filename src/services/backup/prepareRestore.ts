@@ -1,9 +1,8 @@
 import { getRestoreImpact, type RestoreImpact } from '@/domain/backup/restoreImpact';
 import type { PickedFile } from '@/platform/files/fileExchange';
 import type { ServiceContext } from '@/services/serviceContext';
-import type { TaskOptions } from '@/services/timeSlicing';
+import { assertNotCancelled, type TaskOptions } from '@/services/timeSlicing';
 
-import { assertNotCancelled } from './progressTracker';
 import { verifyBackup, type VerifiedBackup } from './verifyBackup';
 
 export interface RestorePlan {
@@ -21,7 +20,7 @@ export async function prepareRestore(
   const file = await context.fileExchange.pickFile();
   if (!file) return null;
   try {
-    const backup = await verifyBackup(file, options);
+    const backup = await verifyBackup(file, context.getCurrentTime(), options);
     const current = await context.repositories.collection.readCollection();
     const drafts = await context.repositories.drafts.listDrafts();
     assertNotCancelled(options);

@@ -88,8 +88,7 @@ async function copyFiles(
   tracker: ProgressTracker,
 ): Promise<void> {
   for (const { sourceName, targetName } of fileCopies) {
-    const bytes = await archive.readPhotoFile(sourceName);
-    if (bytes) await context.photoStorage.writeFile(targetName, bytes);
+    await context.photoStorage.writeFile(targetName, await archive.readPhotoFile(sourceName));
     await tracker.completeStep();
   }
 }

@@ -1,5 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 
+import { UNKNOWN_DATE } from '@/domain/dates/itemDate';
 import type { Citation, ItemRecord } from '@/domain/records/types';
 import { editArchive, editJsonEntry, pickBackup } from '@test/backup/backupSteps';
 import { createSampleArchive } from '@test/backup/createSampleArchive';
@@ -78,6 +79,10 @@ it.each<[string, (records: [ItemRecord, ItemRecord]) => unknown]>([
   ['a sheet appears twice', ([first, second]) => (second.item.id = first.item.id)],
   ['two photos share one file', ([first, second]) => second.photos.push(...first.photos)],
   ['“Islandia” has an impossible date', ([{ item }]) => (item.yearFrom = 1400)],
+  [
+    '“Guiana” has an impossible date',
+    ([, { item }]) => Object.assign(item, UNKNOWN_DATE, { dateKind: 'year', yearFrom: 2090 }),
+  ],
   ['“Islandia” has the same entry twice', ([{ comparisons }]) => comparisons.push(...comparisons)],
   [
     '“Islandia” cites a work that is missing',

@@ -7,6 +7,8 @@ import {
   recordsEntrySchema,
   SETTINGS_ENTRY_NAME,
 } from '@/domain/backup/backupFormat';
+import { resolveMissingFiles } from '@/domain/backup/missingPhotoFiles';
+import { toCalendarDate, type CalendarDate } from '@/domain/dates/calendar';
 import { getFileNames } from '@/domain/photos/photoFiles';
 import { settingsSchema } from '@/domain/records/schemas';
 import type { Collection, ItemRecord } from '@/domain/records/types';
@@ -18,6 +20,7 @@ import { createProgressTracker, type ProgressTracker } from './progressTracker';
 
 export interface VerifiedBackup {
   archive: BackupArchive;
+  /** References only the photo files that `archive` has. */
   collection: Collection;
   contents: BackupContents;
 }
@@ -25,6 +28,7 @@ export interface VerifiedBackup {
 /** Checks every record and photo of `file` and writes nothing. Rejects with FileRejectedError. */
 export async function verifyBackup(
   file: PickedFile,
+  currentTime: Date,
   options: TaskOptions = {},
 ): Promise<VerifiedBackup> {
   const archive = await openBackupArchive(file);
@@ -33,12 +37,26 @@ export async function verifyBackup(
   const tracker = createProgressTracker(stepCount, options);
 
   const collection = await readCollection(archive, tracker);
-  assertConsistentCollection(collection);
-  for (const fileName of getFileNames(collection.records.flatMap((record) => record.photos))) {
-    const bytes = await archive.readPhotoFile(fileName);
-    if (bytes) await tracker.completeStep();
+  assertConsistentCollection(collection, getLatestValidDate(manifest.createdAt, currentTime));
+
+  const missingNames = new Set(manifest.missingPhotoFiles);
+  const records = collection.records.map((record) => resolveMissingFiles(record, missingNames));
+  for (const fileName of getFileNames(records.flatMap((record) => record.photos))) {
+    await archive.readPhotoFile(fileName);
+    await tracker.completeStep();
   }
-  return { archive, collection, contents: summarizeBackup(collection, manifest) };
+  return {
+    archive,
+    collection: { ...collection, records },
+    contents: summarizeBackup(collection, manifest),
+  };
+}
+
+/** The phone that accepted a date can have had a later clock, and a time zone up to a day ahead. */
+function getLatestValidDate(createdAt: string, currentTime: Date): CalendarDate {
+  const latestTime = new Date(Math.max(Date.parse(createdAt), currentTime.getTime()));
+  latestTime.setDate(latestTime.getDate() + 1);
+  return toCalendarDate(latestTime);
 }
 
 async function readCollection(

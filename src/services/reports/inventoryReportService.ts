@@ -3,9 +3,10 @@ import { buildInventoryEntry, type InventoryEntry } from '@/domain/reports/inven
 import { buildInventoryReport } from '@/domain/reports/inventoryReport';
 import { redactRecord } from '@/domain/reports/privateFields';
 import { getToday, type ServiceContext } from '@/services/serviceContext';
+import { reportProgress } from '@/services/timeSlicing';
 
 import { printReport } from './printReport';
-import { beginStep, type ReportRequest, type ReportResult } from './reportRequest';
+import type { ReportRequest, ReportResult } from './reportRequest';
 
 const RECORDS_PER_READ = 200;
 
@@ -18,7 +19,7 @@ export async function createInventoryReport(
   const { lengthUnit } = await settings.getSettings();
   const entries: InventoryEntry[] = [];
   for (const itemIds of splitIntoBatches(await search.listItemIds('title'), RECORDS_PER_READ)) {
-    beginStep(request, { stage: 'records' });
+    reportProgress(request, 0);
     for (const record of await items.getRecords(itemIds)) {
       entries.push(buildInventoryEntry(redactRecord(record, request.includedFields), lengthUnit));
     }

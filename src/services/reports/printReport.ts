@@ -3,9 +3,13 @@ import { html } from '@/domain/reports/html';
 import { getPaperSize } from '@/domain/reports/paper';
 import type { Report, ReportImage } from '@/domain/reports/report';
 import { getToday, type ServiceContext } from '@/services/serviceContext';
+import { reportProgress } from '@/services/timeSlicing';
 
-import { beginStep, type ReportRequest, type ReportResult } from './reportRequest';
+import type { ReportRequest, ReportResult } from './reportRequest';
 import { renderThemeStyles } from './themeStyles';
+
+/** The printer reports no progress, so the bar stays at this fraction while it runs. */
+const PRINTING_FRACTION = 0.9;
 
 /** Inlines the images and fonts of `report`, and prints it to a file. */
 export async function printReport(
@@ -17,7 +21,7 @@ export async function printReport(
   const imageUris = await encodeImages(context, report.images, request);
   const fonts = await context.reportPrinter.loadFonts();
 
-  beginStep(request, { stage: 'printing' });
+  reportProgress(request, PRINTING_FRACTION);
   const paperSize = getPaperSize(lengthUnit);
   const markup = html`<!doctype html>
     <html lang="en">
@@ -47,7 +51,7 @@ async function encodeImages(
 ): Promise<Map<string, string>> {
   const imageUris = new Map<string, string>();
   for (const [index, { fileName, maxEdgePx }] of images.entries()) {
-    beginStep(request, { stage: 'images', completedCount: index, totalCount: images.length });
+    reportProgress(request, (PRINTING_FRACTION * index) / images.length);
     try {
       const image = await imageEncoder.encodeJpeg(photoStorage.getUri(fileName), maxEdgePx);
       const base64 = await reportPrinter.consumeTemporaryImage(image.temporaryUri);

@@ -5,14 +5,13 @@ import { buildSheetReport } from '@/domain/reports/sheetReport';
 import type { ServiceContext } from '@/services/serviceContext';
 
 import { printReport } from './printReport';
-import { beginStep, type ReportRequest, type ReportResult } from './reportRequest';
+import type { ReportRequest, ReportResult } from './reportRequest';
 
 export async function createSheetReport(
   context: ServiceContext,
   record: ItemRecord,
   request: ReportRequest,
 ): Promise<ReportResult> {
-  beginStep(request, { stage: 'records' });
   const citations = await context.repositories.citations.getCitations(getCitationIds(record));
   const report = buildSheetReport(redactRecord(record, request.includedFields), citations);
   return printReport(context, report, request);

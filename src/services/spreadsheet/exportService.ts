@@ -3,14 +3,14 @@ import { formatIsoDate } from '@/domain/dates/calendar';
 import { formatCsvHeader, formatCsvRow } from '@/domain/spreadsheet/exportCsv';
 import type { ExportFile } from '@/platform/files/fileExchange';
 import { getToday, type ServiceContext } from '@/services/serviceContext';
-import { yieldToEventLoop } from '@/services/timeSlicing';
+import { yieldWithProgress, type TaskOptions } from '@/services/timeSlicing';
 
 const RECORDS_PER_BATCH = 250;
 
 /** Writes every item, by title, to a CSV file in the cache directory. */
 export async function exportSpreadsheet(
   context: ServiceContext,
-  onProgress?: (fraction: number) => void,
+  options: TaskOptions = {},
 ): Promise<ExportFile> {
   const { items, search } = context.repositories;
   const batches = splitIntoBatches(await search.listItemIds('title'), RECORDS_PER_BATCH);
@@ -22,8 +22,7 @@ export async function exportSpreadsheet(
     for (const [batchIndex, itemIds] of batches.entries()) {
       const records = await items.getRecords(itemIds);
       await writer.appendBytes(encoder.encode(records.map(formatCsvRow).join('')));
-      onProgress?.((batchIndex + 1) / batches.length);
-      await yieldToEventLoop();
+      await yieldWithProgress(options, (batchIndex + 1) / batches.length);
     }
     return await writer.finishFile();
   } catch (error) {

@@ -5,7 +5,7 @@ import { assertFileSize } from '@/domain/spreadsheet/rejections';
 import type { Table } from '@/domain/spreadsheet/table';
 import type { ProgressListener } from '@/repositories/repositories';
 import type { ServiceContext } from '@/services/serviceContext';
-import { forEachInTimeSlices, yieldToEventLoop } from '@/services/timeSlicing';
+import { forEachInTimeSlices, yieldWithProgress, type TaskOptions } from '@/services/timeSlicing';
 
 import { readTables } from './readTables';
 
@@ -17,16 +17,15 @@ export interface Spreadsheet {
 /** Lets the user pick a file and reads it. Returns null when they cancel. */
 export async function pickSpreadsheet(
   context: ServiceContext,
-  onProgress?: (fraction: number) => void,
+  options: TaskOptions = {},
 ): Promise<Spreadsheet | null> {
   const file = await context.fileExchange.pickFile();
   if (!file) return null;
   try {
     assertFileSize(file.size);
-    onProgress?.(0);
-    await yieldToEventLoop();
+    await yieldWithProgress(options, 0);
     const bytes = await file.readBytes(0, file.size);
-    return { fileName: file.name, tables: await readTables(bytes, { onProgress }) };
+    return { fileName: file.name, tables: await readTables(bytes, options) };
   } finally {
     file.deleteCopy();
   }

@@ -1,7 +1,6 @@
 import { useMutation, type MutationStatus } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { createBackup, type CreatedBackup } from '@/services/backup/createBackup';
 import { prepareRestore, type RestorePlan } from '@/services/backup/prepareRestore';
 import { restoreBackup, wasRestoreInterrupted } from '@/services/backup/restoreBackup';
 import { resetDashboardQuery } from '@/stores/dashboardStore';
@@ -10,15 +9,9 @@ import { useAsyncAction } from './useAsyncAction';
 import { useCancellableTask, type CancellableTask } from './useCancellableTask';
 import { useServiceContext } from './useServiceContext';
 
-export function useCreateBackup(): CancellableTask<CreatedBackup> {
-  const context = useServiceContext();
-  return useCancellableTask((options) => createBackup(context, options));
-}
-
 /** Deletes the copy of the picked file when the screen closes. */
 export function usePrepareRestore(): CancellableTask<RestorePlan> {
-  const context = useServiceContext();
-  const task = useCancellableTask((options) => prepareRestore(context, options));
+  const task = useCancellableTask(prepareRestore);
   const file = task.state.status === 'succeeded' ? task.state.result.file : null;
   useEffect(() => () => file?.deleteCopy(), [file]);
   return task;
