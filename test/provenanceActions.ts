@@ -1,25 +1,7 @@
-import { format } from 'node:util';
-
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openSectionScreen } from './recordActions';
 import { flushUpdates } from './userActions';
-
-/**
- * Warnings from inside react-native-draggable-flatlist: it calls the deprecated InteractionManager,
- * and two of its components render from their own timers, which can fire between `act` scopes.
- */
-const DRAGGABLE_LIST_WARNING =
-  /^(InteractionManager has been deprecated|An update to (VirtualizedList|PlaceholderItem) )/;
-
-export function suppressDraggableListWarnings() {
-  for (const level of ['warn', 'error'] as const) {
-    const printMessage = console[level];
-    jest.spyOn(console, level).mockImplementation((...parts) => {
-      if (!DRAGGABLE_LIST_WARNING.test(format(...parts))) printMessage(...parts);
-    });
-  }
-}
 
 /** Opens the Provenance screen of the item `title` from the Dashboard. */
 export async function openProvenance(title: string) {

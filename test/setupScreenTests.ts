@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { format } from 'node:util';
+
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { setUpTests as setUpReanimated } from 'react-native-reanimated';
@@ -32,3 +34,20 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timeoutId) => clearTimeout(timeoutId),
   clearInterval: (intervalId) => clearInterval(intervalId),
 });
+
+/**
+ * Warnings from inside the list libraries. They render from their own timers, which can fire
+ * between `act` scopes, and react-native-draggable-flatlist calls InteractionManager.
+ */
+const LIST_LIBRARY_WARNINGS = [
+  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|VirtualizedList|PlaceholderItem) /,
+  /^InteractionManager has been deprecated/,
+];
+
+for (const level of ['warn', 'error'] as const) {
+  const printMessage = console[level];
+  console[level] = (...parts) => {
+    const message = format(...parts);
+    if (!LIST_LIBRARY_WARNINGS.some((pattern) => pattern.test(message))) printMessage(...parts);
+  };
+}

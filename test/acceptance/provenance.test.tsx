@@ -14,16 +14,9 @@ import {
   createProvenanceEntry,
 } from '@test/fixtures/records';
 import { NodeSqlConnection } from '@test/nodeSqlConnection';
-import {
-  listDisplayedSources,
-  moveEntry,
-  openProvenance,
-  suppressDraggableListWarnings,
-} from '@test/provenanceActions';
+import { listDisplayedSources, moveEntry, openProvenance } from '@test/provenanceActions';
 import { launchApp, renderApp } from '@test/renderApp';
 import { fillField, openItem, pressButton, pressControl } from '@test/userActions';
-
-beforeAll(suppressDraggableListWarnings);
 
 describe('acceptance check 9: reorder', () => {
   let databaseDirectory: string;

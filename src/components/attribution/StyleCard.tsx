@@ -36,7 +36,7 @@ export function StyleCard({ historicalStyle, isMatching, onCompare }: StyleCardP
       <View className="flex-row items-start gap-3">
         <StyleDrawing styleId={id} />
         <View className="flex-1 gap-0.5">
-          <Text role="heading" variant="cardTitle">
+          <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.5}>
             {name}
           </Text>
           <Byline dateLabel={formatStylePeriod(period)} makerLabel={makers} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Field } from '@/components/ui/Field';
 import { LinkButton } from '@/components/ui/LinkButton';
@@ -19,11 +19,6 @@ interface LocationFieldProps {
 export function LocationField({ photoId, value, onChange }: LocationFieldProps): ReactNode {
   const [firstSide] = getPhotographedSides(useRecord().photos);
   const [isEditing, setIsEditing] = useState(false);
-
-  function openEditor(): void {
-    Keyboard.dismiss();
-    setIsEditing(true);
-  }
 
   if (!firstSide) {
     return (
@@ -49,7 +44,7 @@ export function LocationField({ photoId, value, onChange }: LocationFieldProps):
           icon="locate-outline"
           label={value ? 'Move' : 'Place'}
           accessibilityLabel={value ? 'Move the marker' : 'Place a marker'}
-          onPress={openEditor}
+          onPress={() => setIsEditing(true)}
         />
       </View>
       {isEditing && (

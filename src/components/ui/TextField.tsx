@@ -28,7 +28,9 @@ const KEYBOARD_PROPS = {
 
 const SIZE_CLASSES = {
   line: 'min-h-12 py-2',
-  /** Starts as one line and grows. */
+  /** One line of text that wraps when it is long. */
+  wrapping: 'min-h-12 py-3',
+  /** Starts as one line, and grows with line breaks. */
   growing: 'min-h-12 py-3',
   paragraph: 'min-h-24 py-3',
 };
@@ -114,7 +116,7 @@ export function TextField({
         multiline={isMultiline}
         textAlignVertical={isMultiline ? 'top' : 'center'}
         {...TEXT_INPUT_APPEARANCE}
-        {...getReturnKeyProps(isMultiline, onSubmit !== undefined)}
+        {...getReturnKeyProps(size, onSubmit !== undefined)}
         {...KEYBOARD_PROPS[kind]}
         className={`rounded-input font-serif text-[17px] text-text ${SIZE_CLASSES[size]} ${getFrameClasses(isInvalid, isFocused)}`}
       />
@@ -122,8 +124,11 @@ export function TextField({
   );
 }
 
-function getReturnKeyProps(isMultiline: boolean, hasSubmitHandler: boolean): TextInputProps {
-  if (isMultiline) return { returnKeyType: 'default' };
+function getReturnKeyProps(
+  size: TextFieldProps['size'],
+  hasSubmitHandler: boolean,
+): TextInputProps {
+  if (size === 'growing' || size === 'paragraph') return { returnKeyType: 'default' };
   if (hasSubmitHandler) return { returnKeyType: 'done' };
   return { returnKeyType: 'next', submitBehavior: 'submit' };
 }

@@ -36,7 +36,6 @@ export function CitingItemList({ citationId, header }: CitingItemListProps): Rea
     <FlashList
       data={summaries.rows}
       renderItem={renderSummary}
-      keyExtractor={(summary) => summary.itemId}
       ListHeaderComponent={header}
       ListEmptyComponent={summaries.rows ? null : <QueryFallback query={summaries} />}
       onEndReached={summaries.loadNextPage}

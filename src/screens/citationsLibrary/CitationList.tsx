@@ -40,7 +40,6 @@ export function CitationList({ searchText, onClearSearch }: CitationListProps): 
       ref={listRef}
       data={usages.rows}
       renderItem={renderUsage}
-      keyExtractor={(usage) => usage.citation.id}
       ListEmptyComponent={noMatches}
       onEndReached={usages.loadNextPage}
       onEndReachedThreshold={1}

@@ -14,7 +14,7 @@ export function TitleField(): ReactNode {
     <TextField
       label="Title"
       kind="title"
-      size="growing"
+      size="wrapping"
       isRequired
       value={title}
       onChangeText={(text) =>

@@ -9,12 +9,7 @@ import {
   createItemRecord,
   createProvenanceEntry,
 } from '@test/fixtures/records';
-import {
-  listDisplayedSources,
-  moveEntry,
-  openProvenance,
-  suppressDraggableListWarnings,
-} from '@test/provenanceActions';
+import { listDisplayedSources, moveEntry, openProvenance } from '@test/provenanceActions';
 import { getStoredRecord } from '@test/recordActions';
 import { renderApp } from '@test/renderApp';
 import { fillField, flushUpdates, pressButton } from '@test/userActions';
@@ -32,8 +27,6 @@ const record = createItemRecord(
 );
 
 let device: FakeDevice;
-
-beforeAll(suppressDraggableListWarnings);
 
 beforeEach(async () => {
   jest.mocked(AppState.addEventListener).mockClear();
