@@ -14,12 +14,17 @@ type Delivery = 'save' | 'share';
 
 interface ExportFileActionsProps {
   file: ExportFile;
-  /** Called each time `file` was saved or handed to the share sheet. */
-  onDelivered?: () => void;
+  onSaved?: () => void;
+  /** The share sheet does not report whether the user sent the file or cancelled. */
+  onShareClosed?: () => void;
 }
 
 /** The buttons that take a finished file out of the app. Fits a card, a footer or a bottom sheet. */
-export function ExportFileActions({ file, onDelivered }: ExportFileActionsProps): ReactNode {
+export function ExportFileActions({
+  file,
+  onSaved,
+  onShareClosed,
+}: ExportFileActionsProps): ReactNode {
   const { fileExchange, playHaptic } = useServiceContext();
   const saveAction = useAsyncAction('Could not save the file — try another folder');
   const shareAction = useAsyncAction('Could not share the file — please try again');
@@ -32,13 +37,13 @@ export function ExportFileActions({ file, onDelivered }: ExportFileActionsProps)
     setSavedFile(file);
     playHaptic('success');
     AccessibilityInfo.announceForAccessibility(SAVED_MESSAGE);
-    onDelivered?.();
+    onSaved?.();
   }
 
   async function shareFile(): Promise<void> {
     setLastDelivery('share');
     await fileExchange.shareFile(file);
-    onDelivered?.();
+    onShareClosed?.();
   }
 
   const { errorMessage } = lastDelivery === 'save' ? saveAction : shareAction;

@@ -29,8 +29,20 @@ export function BackupResult({ backup }: { backup: CreatedBackup }): ReactNode {
     updateSettings({ lastBackupAt: backup.contents.createdAt });
   }
 
+  async function handleShareClosed(): Promise<void> {
+    if (!isDelivered && (await confirmSent())) handleDelivered();
+  }
+
   return (
-    <FormPage footer={<ExportFileActions file={backup.file} onDelivered={handleDelivered} />}>
+    <FormPage
+      footer={
+        <ExportFileActions
+          file={backup.file}
+          onSaved={handleDelivered}
+          onShareClosed={handleShareClosed}
+        />
+      }
+    >
       <FinishedFileCard title="Your backup is ready" file={backup.file}>
         <Divider />
         <StatisticRow statistics={getCountFacts(backup.contents)} />
@@ -43,6 +55,15 @@ export function BackupResult({ backup }: { backup: CreatedBackup }): ReactNode {
       />
     </FormPage>
   );
+}
+
+function confirmSent(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Did you send the backup?',
+    message: 'It counts as your last backup once you have a copy outside Platemark.',
+    confirmLabel: 'Yes',
+    cancelLabel: 'Not yet',
+  });
 }
 
 function confirmLeave(): Promise<boolean> {
