@@ -1,4 +1,4 @@
-import { countKnownHeadings } from './matchHeading';
+import { countKnownHeadings, matchHeading } from './matchHeading';
 
 export interface Row {
   /** Counted from 1 with the empty rows, as a spreadsheet program shows it. */
@@ -84,13 +84,37 @@ function listSamples(rows: Row[], cellIndex: number): string[] {
   return samples;
 }
 
+/**
+ * Joins a header of two rows, in which a merged cell such as "Sheet" spans "Height" and "Width".
+ * Returns `headerRow` unless `nextRow` completes such a cell and gives only known headings.
+ */
+function joinSubheadings(headerRow: Row, nextRow: Row | undefined): Row {
+  const spansMergedCell = nextRow?.cells.some(
+    (cell, index) => cell && nextRow.cells[index - 1] && !headerRow.cells[index],
+  );
+  if (!nextRow || !spansMergedCell) return headerRow;
+
+  const cells = [...headerRow.cells];
+  let groupHeading = '';
+  for (const [index, subheading] of nextRow.cells.entries()) {
+    groupHeading = headerRow.cells[index] || groupHeading;
+    if (subheading === '') continue;
+    const heading = `${subheading} ${groupHeading}`;
+    if (/\d/.test(subheading) || matchHeading(heading).length === 0) return headerRow;
+    cells[index] = heading;
+  }
+  return { ...nextRow, cells };
+}
+
 /** Leaves out the columns that have neither a heading nor a value. */
 export function buildTable(worksheet: Worksheet, headerRow = findHeaderRow(worksheet)): Table {
-  const rows = worksheet.rows.filter((row) => row.rowNumber > (headerRow?.rowNumber ?? 0));
+  const header =
+    headerRow && joinSubheadings(headerRow, worksheet.rows[worksheet.rows.indexOf(headerRow) + 1]);
+  const rows = worksheet.rows.filter((row) => row.rowNumber > (header?.rowNumber ?? 0));
   const width = worksheet.rows.reduce((maxWidth, row) => Math.max(maxWidth, row.cells.length), 0);
   const columns: Column[] = [];
   for (let cellIndex = 0; cellIndex < width; cellIndex += 1) {
-    const name = headerRow?.cells[cellIndex]?.replace(/\s+/g, ' ');
+    const name = header?.cells[cellIndex]?.replace(/\s+/g, ' ');
     const samples = listSamples(rows, cellIndex);
     if (!name && samples.length === 0) continue;
     const heading = name || `Column ${formatColumnLetters(cellIndex)}`;

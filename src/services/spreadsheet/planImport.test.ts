@@ -4,6 +4,16 @@ import { createWorkbook } from '@test/fixtures/workbook';
 
 import { proposeImport } from './planImport';
 
+it('joins a header of two rows whose first row has merged cells', async () => {
+  const { records } = await planFile(
+    'Title,Year,Image (cm),,Sheet (cm),\n,,Height,Width,Height,Width\nIslandia,1590,33,48,42,55',
+  );
+
+  expect(records).toMatchObject([
+    { item: { imageHeightMm: 330, imageWidthMm: 480, sheetHeightMm: 420, sheetWidthMm: 550 } },
+  ]);
+});
+
 describe('cells that fit no field', () => {
   it('keeps an unmapped column in the remarks under its heading, after the notes', async () => {
     const { record } = await planRows({ 'Framed?': 'yes', Notes: 'Wide margins' });
