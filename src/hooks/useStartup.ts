@@ -16,7 +16,7 @@ import { createQueryClient } from './createQueryClient';
 import { queryKeys } from './queryKeys';
 import { preloadFirstPage } from './usePagedQuery';
 
-export interface StartedApp {
+interface StartedApp {
   context: ServiceContext;
   queryClient: QueryClient;
   launch: Launch;

@@ -16,7 +16,7 @@ export const DEFECT_WEIGHTS: Record<ScoredDefectKey, 1 | 2 | 3> = {
 };
 
 /** The inclusive range of points that gives each grade. */
-export const GRADE_POINT_RANGES: Record<Grade, { min: number; max: number }> = {
+const GRADE_POINT_RANGES: Record<Grade, { min: number; max: number }> = {
   Mint: { min: 0, max: 0 },
   Fine: { min: 1, max: 2 },
   VeryGood: { min: 3, max: 4 },

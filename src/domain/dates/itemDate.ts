@@ -22,7 +22,7 @@ export interface ItemDate {
   dateQualifier: DateQualifier | null;
 }
 
-export const MIN_ITEM_YEAR = 1500;
+const MIN_ITEM_YEAR = 1500;
 
 export const UNKNOWN_DATE: ItemDate = {
   dateKind: 'unknown',

@@ -1,7 +1,7 @@
 import type { ParseResult } from '@/domain/parseResult';
 import { foldText } from '@/domain/text/foldText';
 
-export const MAX_LENGTH_MM = 20_000;
+const MAX_LENGTH_MM = 20_000;
 
 export type MeasurementUnit = 'mm' | 'cm' | 'm' | 'in' | 'ft';
 

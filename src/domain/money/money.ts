@@ -67,7 +67,7 @@ export function isCurrencyCode(code: string): boolean {
   return CURRENCIES_BY_CODE.has(code);
 }
 
-export function getCurrencySymbol(code: string): string {
+function getCurrencySymbol(code: string): string {
   return CURRENCIES_BY_CODE.get(code)?.symbol ?? code;
 }
 

@@ -8,7 +8,7 @@ import type { ColumnTarget } from './fields';
 import { getHeadingWords } from './matchHeading';
 import type { Column, Row } from './table';
 
-export const SIZE_UNITS = ['mm', 'cm', 'in'] as const;
+const SIZE_UNITS = ['mm', 'cm', 'in'] as const;
 export type SizeUnit = (typeof SIZE_UNITS)[number];
 
 /** The conventions that a cell can leave unstated. Its column or the user settles each. */
