@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { buildOptions } from '@/components/ui/option';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { CONFIDENCE_LEVELS } from '@/domain/attribution/attributionTerms';
 import { setItemFields } from '@/domain/records/recordUpdates';
 import type { Item } from '@/domain/records/types';
@@ -14,13 +15,11 @@ import { showErrorToast } from '@/stores/toastStore';
 
 const CONFIDENCE_OPTIONS = buildOptions(CONFIDENCE_LEVELS, (level) => level);
 
-/** Below this window width, the four levels need the card's padding to stay in one row. */
-const MIN_PADDED_WIDTH = 350;
-
 export function AttributionStatusCard(): ReactNode {
   const { item } = useRecord();
   const { applyUpdate } = useRecordEditor();
-  const isNarrow = useWindowDimensions().width < MIN_PADDED_WIDTH;
+  // On a narrow screen, the four levels need the card's padding to stay in one row.
+  const isNarrow = useIsNarrowScreen();
 
   function changeFields(fields: Partial<Item>): void {
     applyUpdate(setItemFields(fields)).catch(showErrorToast);

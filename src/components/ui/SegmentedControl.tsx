@@ -40,7 +40,7 @@ export function SegmentedControl<Value>({
             className="min-h-11 grow px-px py-[3px] active:opacity-60"
           >
             <View
-              className={`grow items-center justify-center rounded-[9px] px-0.5 ${isSelected ? 'bg-primary' : 'bg-input'}`}
+              className={`min-w-[38px] grow items-center justify-center rounded-[9px] px-0.5 ${isSelected ? 'bg-primary' : 'bg-input'}`}
             >
               <Text variant="secondary" color={isSelected ? 'surface' : 'text'}>
                 {option.label}

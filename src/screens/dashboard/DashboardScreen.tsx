@@ -8,6 +8,7 @@ import { QueryFallback } from '@/components/ui/PageStates';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { usePageInsets } from '@/components/ui/usePageInsets';
 import { useFilterCounts } from '@/hooks/useItemSearch';
 import { useAppNavigation, type ScreenProps } from '@/navigation/routes';
@@ -17,10 +18,16 @@ import { EmptyCollection } from './EmptyCollection';
 import { ItemList } from './ItemList';
 
 export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): ReactNode {
+  const isNarrow = useIsNarrowScreen();
   const wordmark = (
     <View className="flex-row items-center gap-2 pl-2">
       <CompassRose size={36} />
-      <Text role="heading" variant="display" numberOfLines={1} maxFontSizeMultiplier={1}>
+      <Text
+        role="heading"
+        variant={isNarrow ? 'screenTitle' : 'display'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+      >
         Platemark
       </Text>
     </View>

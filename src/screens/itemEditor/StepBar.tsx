@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { SECTION_HEADINGS } from '@/components/record/sectionHeadings';
 import { Icon } from '@/components/ui/Icon';
 import { MAX_HEADER_FONT_SCALE } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { useIsNarrowScreen } from '@/components/ui/useIsNarrowScreen';
 import { usePageInsets } from '@/components/ui/usePageInsets';
 import { RECORD_SECTIONS, type RecordSection } from '@/domain/editor/editorDraft';
-
-const MIN_FULL_TITLE_WIDTH = 360;
 
 interface StepBarProps {
   currentSection: RecordSection;
@@ -17,7 +16,7 @@ interface StepBarProps {
 
 export function StepBar({ currentSection, onSelect }: StepBarProps): ReactNode {
   const { paddingHorizontal } = usePageInsets();
-  const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const { title, shortTitle } = SECTION_HEADINGS[currentSection];
   const stepNumber = RECORD_SECTIONS.indexOf(currentSection) + 1;
   return (

@@ -19,7 +19,7 @@ export function ChoiceRow({ title, example, children }: ChoiceRowProps): ReactNo
   return (
     <View className="min-h-11 flex-row items-center gap-3">
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="strong" numberOfLines={3} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         <Text variant={example ? 'secondary' : 'secondaryItalic'} numberOfLines={1}>
