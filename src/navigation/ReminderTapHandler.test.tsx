@@ -4,7 +4,7 @@ import { createItemRecord, createPhoto } from '@test/fixtures/records';
 import { renderApp } from '@test/renderApp';
 import { flushUpdates, openItem, pressButton } from '@test/userActions';
 
-it('does not navigate on a reminder tap while nested overlays are open', async () => {
+beforeEach(async () => {
   const photos = [createPhoto({ role: 'front' })];
   const device = await renderApp({
     records: [createItemRecord({ title: 'Islandia' }, { photos })],
@@ -15,6 +15,14 @@ it('does not navigate on a reminder tap while nested overlays are open', async (
 
   act(() => device.reminderScheduler.tapNotification());
   await flushUpdates();
+});
 
+it('does not navigate on a reminder tap while nested overlays are open', () => {
   expect(screen.getByRole('heading', { name: 'Replace Photo' })).toBeOnTheScreen();
+});
+
+it('opens the Incomplete filter once the inner overlay closes', async () => {
+  await pressButton('Close');
+
+  expect(await screen.findByRole('radio', { name: 'Incomplete', checked: true })).toBeOnTheScreen();
 });

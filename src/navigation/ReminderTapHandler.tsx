@@ -17,15 +17,26 @@ export function ReminderTapHandler({ children }: { children: ReactNode }): React
   const navigation = useAppNavigation();
   const reminderTapId = useRoute<ScreenProps<'Dashboard'>['route']>().params?.reminderTapId;
 
-  useEffect(
-    () =>
-      reminderScheduler.subscribeToTaps(() => {
-        // iOS cannot close nested overlays in one update: the outer one would stay and block the app.
-        if (countOpenOverlays() > 1) return;
-        navigation.popTo('Dashboard', { reminderTapId: generateId() });
-      }),
-    [generateId, navigation, reminderScheduler],
-  );
+  useEffect(() => {
+    let isTapPending = false;
+
+    /** Waits for an inner overlay to close, because iOS cannot close two in one update. */
+    function handlePendingTap(): void {
+      if (!isTapPending || countOpenOverlays() > 1) return;
+      isTapPending = false;
+      navigation.popTo('Dashboard', { reminderTapId: generateId() });
+    }
+
+    const unsubscribeFromOverlays = useDialogStore.subscribe(handlePendingTap);
+    const unsubscribeFromTaps = reminderScheduler.subscribeToTaps(() => {
+      isTapPending = true;
+      handlePendingTap();
+    });
+    return () => {
+      unsubscribeFromOverlays();
+      unsubscribeFromTaps();
+    };
+  }, [generateId, navigation, reminderScheduler]);
 
   useEffect(() => {
     if (reminderTapId) resetDashboardQuery('incomplete');
