@@ -12,6 +12,7 @@ import type { CitationContent } from '@/domain/citations/citationForm';
 import type { Citation } from '@/domain/records/types';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useAddCitation } from '@/hooks/useCitations';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { confirmDiscard } from '@/stores/dialogStore';
 
 import { CitationSearch } from './CitationSearch';
@@ -43,6 +44,7 @@ export function CitationPickerSheet({
   const [searchText, setSearchText] = useState('');
   const [isFormOpen, setIsFormOpen] = useState(false);
   const [errorFocusRequest, setErrorFocusRequest] = useState<ErrorFocusRequest | null>(null);
+  useLeaveGuard({ hasUnsavedChanges: form.hasChanges && !isRunning, message: DISCARD_MESSAGE });
 
   async function selectCitation(citation: Citation): Promise<void> {
     if (await runAction(async () => onSelect(citation))) onClose();
